@@ -1,7 +1,26 @@
 import type { z } from "zod";
+import { billServerEvents } from "./features/bills";
+import { bookingClientEvents, bookingServerEvents } from "./features/bookings";
+import { chatClientEvents, chatServerEvents } from "./features/chat";
+import { feedServerEvents } from "./features/feed";
+import { floorServerEvents } from "./features/floor";
+import { hostingServerEvents } from "./features/hosting";
+import { outingClientEvents, outingServerEvents } from "./features/outings";
+import { paymentServerEvents } from "./features/payments";
 
-export const clientEvents = {};
-export const serverEvents = {} as Record<string, z.ZodType>;
+/** What a client emits. Each is acknowledged with its `answer`, or with an `ErrorBody`. */
+export const clientEvents = { ...bookingClientEvents, ...chatClientEvents, ...outingClientEvents };
+
+export const serverEvents = {
+  ...billServerEvents,
+  ...bookingServerEvents,
+  ...chatServerEvents,
+  ...feedServerEvents,
+  ...floorServerEvents,
+  ...hostingServerEvents,
+  ...outingServerEvents,
+  ...paymentServerEvents,
+};
 
 export type ClientEventName = keyof typeof clientEvents;
 export type ClientEventPayload<Name extends ClientEventName> = z.input<(typeof clientEvents)[Name]["payload"]>;

@@ -1,0 +1,3 @@
+export const catalogueRoutes = {};
+export const catalogueRefusals = {};
+export const catalogueNotices = {};

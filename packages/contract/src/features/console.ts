@@ -1,0 +1,3 @@
+export const consoleRoutes = {};
+export const consoleRefusals = {};
+export const consoleNotices = {};

@@ -1,0 +1,3 @@
+export const discoveryRoutes = {};
+export const discoveryRefusals = {};
+export const discoveryNotices = {};

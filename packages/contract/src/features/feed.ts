@@ -1,0 +1,4 @@
+export const feedRoutes = {};
+export const feedRefusals = {};
+export const feedNotices = {};
+export const feedServerEvents = {};

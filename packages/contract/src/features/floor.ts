@@ -1,0 +1,4 @@
+export const floorRoutes = {};
+export const floorRefusals = {};
+export const floorNotices = {};
+export const floorServerEvents = {};

@@ -1,0 +1,3 @@
+export const hostedLoginRoutes = {};
+export const hostedLoginRefusals = {};
+export const hostedLoginNotices = {};

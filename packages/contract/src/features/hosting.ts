@@ -1,0 +1,4 @@
+export const hostingRoutes = {};
+export const hostingRefusals = {};
+export const hostingNotices = {};
+export const hostingServerEvents = {};

@@ -1,0 +1,3 @@
+export const mediaRoutes = {};
+export const mediaRefusals = {};
+export const mediaNotices = {};

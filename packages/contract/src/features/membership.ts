@@ -1,0 +1,3 @@
+export const membershipRoutes = {};
+export const membershipRefusals = {};
+export const membershipNotices = {};

@@ -1,0 +1,3 @@
+export const moderationRoutes = {};
+export const moderationRefusals = {};
+export const moderationNotices = {};

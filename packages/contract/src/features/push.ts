@@ -1,0 +1,3 @@
+export const pushRoutes = {};
+export const pushRefusals = {};
+export const pushNotices = {};

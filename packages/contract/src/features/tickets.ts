@@ -1,0 +1,3 @@
+export const ticketRoutes = {};
+export const ticketRefusals = {};
+export const ticketNotices = {};
