@@ -1,0 +1,48 @@
+import { api } from "@nightlife/contract";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { addEventListener } from "expo-linking";
+import { SERVER_URL } from "./constants/environment";
+import { go, navigationRoot } from "./navigation/go";
+import { pathOfState } from "./navigation/links";
+import { NightlifeApp } from "./NightlifeApp";
+import { answer, refuse, testUser } from "./testing";
+
+// The shell is under test, so every page is an empty one and nothing runs beside it.
+jest.mock("./navigation/registry", () => ({
+  pageEntries: new Proxy({}, { get: () => ({ title: "appName", load: async () => () => null }) }),
+  companions: [],
+  useMessagesBadge: () => 0,
+}));
+
+const openLink = (url) => act(() => addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+const expectPath = (path) => waitFor(() => expect(pathOfState(navigationRoot.getRootState())).toBe(path));
+
+test("an invite link survives sign-in and profile setup, and every linked page has a way back", async () => {
+  const grant = { accessToken: "a", refreshToken: "r", user: testUser({ nickname: "", needsSetup: true }) };
+  answer(api.requestCode, { phone: "+8613900000001", expiresInSeconds: 300 });
+  answer(api.verifyCode, ({ body }) => (body.code === "123456" ? grant : refuse("code_wrong")));
+  answer(api.updateMe, testUser());
+  render(<NightlifeApp />);
+
+  fireEvent.changeText(await screen.findByLabelText("Phone number"), "13900000001");
+  openLink(`${SERVER_URL}/i/CODE`);
+  fireEvent.press(screen.getByText("Get a code"));
+  fireEvent.changeText((await screen.findAllByLabelText("Sign-in code"))[0], "１２３ ４５６");
+  fireEvent.changeText(await screen.findByLabelText("Nickname"), "Test Guest");
+  fireEvent.press(screen.getByRole("checkbox"));
+  fireEvent.press(screen.getByText("Continue"));
+
+  await expectPath("/i/CODE");
+  act(go.back);
+  await expectPath("/");
+
+  openLink("nightlife://events/one/map?pick=seats");
+  await expectPath("/events/one/map?pick=seats");
+  act(go.back);
+  await expectPath("/events");
+
+  act(() => go.open({ screen: "bill", id: "two" }));
+  await expectPath("/outings/two/bill");
+  act(() => go.to("Me"));
+  await expectPath("/me");
+});

@@ -1,0 +1,10 @@
+export { Banner } from "./Banner";
+export { confirm } from "./confirm";
+export { ListFrame } from "./ListFrame";
+export { LoadFailure } from "./LoadFailure";
+export { Placard } from "./Placard";
+export { PullToRefresh } from "./PullToRefresh";
+export { QueryFrame } from "./QueryFrame";
+export { Skeleton } from "./Skeleton";
+export { SkeletonCards } from "./SkeletonCards";
+export { toast } from "./toast";

@@ -1,0 +1,2 @@
+// A browser resizes the page for its keyboard by itself.
+export { View as AboveKeyboard, View as OnKeyboard, ScrollView as FieldScroller } from "react-native";

@@ -1,0 +1,3 @@
+import { defineFeature } from "../../navigation/defineFeature";
+
+export const moderationFeature = defineFeature({});

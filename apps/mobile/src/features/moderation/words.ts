@@ -1,0 +1,3 @@
+import { defineWords } from "../../services/i18n/defineWords";
+
+export const moderationWords = defineWords({ en: {}, zh: {} });

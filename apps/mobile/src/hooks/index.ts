@@ -1,0 +1,14 @@
+export { themedStyles } from "./themedStyles";
+export { useColors } from "./useColors";
+export { useDates } from "./useDates";
+export { useDraft } from "./useDraft";
+export { useLanguage } from "./useLanguage";
+export { useMe } from "./useMe";
+export { useOnConnected } from "./useOnConnected";
+export { useOnline } from "./useOnline";
+export { usePagedRead } from "./usePagedRead";
+export { useRead } from "./useRead";
+export { useSchemaForm } from "./useSchemaForm";
+export { useServerNow } from "./useServerNow";
+export { useSocketEvent } from "./useSocketEvent";
+export { useWrite } from "./useWrite";

@@ -1,0 +1,77 @@
+import {
+  CommonActions,
+  DarkTheme,
+  DefaultTheme,
+  findFocusedRoute,
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from "@react-navigation/native";
+import { createURL } from "expo-linking";
+import { useEffect, useMemo, useState } from "react";
+import { SERVER_URL } from "../constants/environment";
+import { palettes } from "../constants/tokens";
+import { useColors } from "../hooks/useColors";
+import { useSession } from "../services/api/session";
+import { holdSocketOpen } from "../services/realtime/socket";
+import { navigationRoot } from "./go";
+import { homeTabOf, pathOfState, stateOfPath } from "./links";
+import { preloadPages } from "./PageHost";
+import { tabNameOf } from "./params";
+import { forgetLink, pendingLink } from "./pendingLink";
+import { companions } from "./registry";
+import { TabShell } from "./TabShell";
+
+const PRELOAD_DELAY_MS = 400;
+
+const linkingOptions = (): LinkingOptions<ParamListBase> => ({
+  prefixes: ["nightlife://", createURL("/"), SERVER_URL],
+  getStateFromPath: stateOfPath,
+  getPathFromState: pathOfState,
+  // A link that arrives while the app is open adds to its tab's stack, and resets nothing.
+  getActionFromState: (state) => {
+    const { name = "Home", params } = findFocusedRoute(state) ?? {};
+    const payload = {
+      name: tabNameOf(homeTabOf(name)),
+      params: { screen: name, params, initial: name === homeTabOf(name), pop: true },
+    };
+    return CommonActions.navigate(payload.name, payload.params) as { type: "NAVIGATE"; payload: typeof payload };
+  },
+  ...pendingLink,
+});
+
+export function SignedInFlow() {
+  const colors = useColors();
+  const [linking] = useState(linkingOptions);
+  const [ready, setReady] = useState(false);
+  const look = useMemo(
+    () => ({
+      ...(colors === palettes.dark ? DarkTheme : DefaultTheme),
+      colors: {
+        background: colors.ground,
+        border: colors.line,
+        card: colors.surface,
+        notification: colors.accent,
+        primary: colors.accentInk,
+        text: colors.ink,
+      },
+    }),
+    [colors],
+  );
+
+  useEffect(() => holdSocketOpen(), []);
+  useEffect(() => {
+    const preload = setTimeout(preloadPages, PRELOAD_DELAY_MS);
+    return () => {
+      clearTimeout(preload);
+      if (!useSession.getState().user) forgetLink();
+    };
+  }, []);
+
+  return (
+    <NavigationContainer ref={navigationRoot} linking={linking} theme={look} onReady={() => setReady(true)}>
+      <TabShell />
+      {ready && companions.map((Companion, index) => <Companion key={index} />)}
+    </NavigationContainer>
+  );
+}

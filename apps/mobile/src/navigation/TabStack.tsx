@@ -1,0 +1,49 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+import { typeScale } from "../constants/tokens";
+import { useColors } from "../hooks/useColors";
+import { HeaderActions } from "./HeaderActions";
+import { PAGE_NAMES } from "./links";
+import { PageHost } from "./PageHost";
+import { isTabPage, type PageParams, type TabPage } from "./params";
+import { pageEntries } from "./registry";
+
+const Stack = createNativeStackNavigator<PageParams>();
+
+type TabStackProps = { firstPage: TabPage };
+
+export function TabStack({ firstPage }: TabStackProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const translate = t as (key: string) => string;
+  const { title, heading } = typeScale;
+  return (
+    <Stack.Navigator
+      initialRouteName={firstPage}
+      screenOptions={{
+        headerBackButtonDisplayMode: "minimal",
+        headerBackTitle: t("back"),
+        headerRight: () => <HeaderActions />,
+        headerShadowVisible: false,
+        headerStyle: { backgroundColor: colors.ground },
+        headerTintColor: colors.ink,
+      }}
+    >
+      {PAGE_NAMES.filter((name) => name === firstPage || !isTabPage(name)).map((name) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={PageHost}
+          options={{
+            title: translate(pageEntries[name]?.title ?? "appName"),
+            headerTitleStyle: {
+              fontSize: (name === firstPage ? title : heading).fontSize,
+              fontWeight: heading.fontWeight,
+            },
+            ...pageEntries[name]?.options,
+          }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

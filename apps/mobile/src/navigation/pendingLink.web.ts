@@ -1,0 +1,8 @@
+import { LINK_BASE } from "../constants/environment";
+
+// The address bar holds the link until the tabs are there to read it.
+export const pendingLink = {};
+
+export function forgetLink() {
+  window.history.replaceState(null, "", `${LINK_BASE}/`);
+}

@@ -1,0 +1,16 @@
+import { create } from "zustand";
+
+// An answer's trip makes every reading a little late; ignoring that keeps countdowns steady.
+const TOLERANCE_MS = 1_000;
+
+export const useClockSkew = create(() => ({ skewMs: 0 }));
+
+export function noteServerTime(iso: string) {
+  const skewMs = Date.parse(iso) - Date.now();
+  if (Math.abs(skewMs - useClockSkew.getState().skewMs) > TOLERANCE_MS) useClockSkew.setState({ skewMs });
+}
+
+/** The server's time in milliseconds. */
+export function serverNow(): number {
+  return Date.now() + useClockSkew.getState().skewMs;
+}

@@ -1,0 +1,3 @@
+import { createUserStore } from "./createUserStore";
+
+export const useDrafts = createUserStore<Record<string, unknown>>("drafts", {});
