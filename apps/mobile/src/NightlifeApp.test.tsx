@@ -15,7 +15,8 @@ jest.mock("./navigation/registry", () => ({
 }));
 
 const openLink = (url) => act(() => addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
-const expectPath = (path) => waitFor(() => expect(pathOfState(navigationRoot.getRootState())).toBe(path));
+const expectPath = (path) =>
+  waitFor(() => expect(navigationRoot.isReady() && pathOfState(navigationRoot.getRootState())).toBe(path));
 
 test("an invite link survives sign-in and profile setup, and every linked page has a way back", async () => {
   const grant = { accessToken: "a", refreshToken: "r", user: testUser({ nickname: "", needsSetup: true }) };

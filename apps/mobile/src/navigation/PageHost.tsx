@@ -45,7 +45,8 @@ export function PageHost({ route: { name, params } }: PageHostProps) {
   const underHeader = isTabPage(name) ? TAB_EDGES : PUSHED_EDGES;
   return (
     <PageEdges value={pageEntries[name]?.options?.headerShown === false ? BARE_EDGES : underHeader}>
-      <CrashBoundary>
+      {/* A link can give an open page other params, and its state belongs to the old ones. */}
+      <CrashBoundary key={JSON.stringify(params)}>
         <QueryFrame query={{ data: Page, error, refetch: retry }}>{(Loaded) => <Loaded {...params} />}</QueryFrame>
       </CrashBoundary>
     </PageEdges>

@@ -1,7 +1,5 @@
 import {
   CommonActions,
-  DarkTheme,
-  DefaultTheme,
   findFocusedRoute,
   NavigationContainer,
   type LinkingOptions,
@@ -23,6 +21,13 @@ import { companions } from "./registry";
 import { TabShell } from "./TabShell";
 
 const PRELOAD_DELAY_MS = 400;
+
+const FONTS = {
+  regular: { fontFamily: "System", fontWeight: "400" },
+  medium: { fontFamily: "System", fontWeight: "500" },
+  bold: { fontFamily: "System", fontWeight: "600" },
+  heavy: { fontFamily: "System", fontWeight: "700" },
+} as const;
 
 const linkingOptions = (): LinkingOptions<ParamListBase> => ({
   prefixes: ["nightlife://", createURL("/"), SERVER_URL],
@@ -46,7 +51,8 @@ export function SignedInFlow() {
   const [ready, setReady] = useState(false);
   const look = useMemo(
     () => ({
-      ...(colors === palettes.dark ? DarkTheme : DefaultTheme),
+      dark: colors === palettes.dark,
+      fonts: FONTS,
       colors: {
         background: colors.ground,
         border: colors.line,

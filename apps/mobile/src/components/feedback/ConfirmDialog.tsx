@@ -39,7 +39,9 @@ export function ConfirmDialog() {
 const useStyles = themedStyles((colors) => ({
   dialog: {
     backgroundColor: colors.surface,
+    borderColor: colors.line,
     borderRadius: radius.sheet,
+    borderWidth: sizes.line,
     gap: space.sm,
     maxHeight: "85%",
     maxWidth: sizes.dialogWidth,

@@ -3,9 +3,11 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, type InfiniteData } from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
+import Constants from "expo-constants";
 import { CACHE_LIFE_MS } from "../../constants/timing";
 import { onSignOut } from "../storage/userStorage";
 import { CallError } from "./CallError";
+import { serializeCache } from "./serializeCache";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -24,23 +26,14 @@ onSignOut(() => queryClient.clear());
 
 export const cachePersistence: Omit<PersistQueryClientOptions, "queryClient"> = {
   maxAge: CACHE_LIFE_MS,
+  // Another version's answers may have another shape.
+  buster: Constants.expoConfig?.version,
   dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isGone(state.error) },
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: "answers",
     throttleTime: 500,
-    // An answer whose refetch failed is stored as the good answer that it still is.
-    serialize: (stored) =>
-      JSON.stringify({
-        ...stored,
-        clientState: {
-          mutations: [],
-          queries: stored.clientState.queries.map((query) => ({
-            ...query,
-            state: { ...query.state, status: "success", error: null, fetchFailureReason: null },
-          })),
-        },
-      }),
+    serialize: serializeCache,
   }),
 };
 

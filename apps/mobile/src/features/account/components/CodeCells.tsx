@@ -22,8 +22,11 @@ export function CodeCells({ label, code, invalid, onChange }: CodeCellsProps) {
 
   const enter = (typed: string) => {
     const digits = digitsOf(typed);
-    if (digits.length >= DIGITS) onChange(digits.slice(-DIGITS));
-    else if (digits !== "" && code.length < DIGITS) onChange((code + digits).slice(0, DIGITS));
+    if (digits.length >= DIGITS) return onChange(digits.slice(-DIGITS));
+    if (digits === "") return;
+    const entered = code.slice(0, cells.current?.state.focusedInput) + digits;
+    // Typing on after a whole code starts a new one.
+    onChange(entered.length > DIGITS ? entered.slice(DIGITS) : entered);
   };
 
   return (
