@@ -1,5 +1,5 @@
 import { digitsOf, limits } from "@nightlife/contract";
-import { useEffect, useRef } from "react";
+import { useLayoutEffect, useRef } from "react";
 import OTPTextView from "react-native-otp-textinput";
 import { radius, sizes, space, typeScale } from "../../../constants/tokens";
 import { themedStyles, useColors } from "../../../hooks";
@@ -14,7 +14,8 @@ export function CodeCells({ label, code, invalid, onChange }: CodeCellsProps) {
   const colors = useColors();
   const cells = useRef<OTPTextView>(null);
 
-  useEffect(() => {
+  // In the same tick as the keystroke, so that the next one finds the focus moved.
+  useLayoutEffect(() => {
     cells.current?.setState({ otpText: [...code] }, () =>
       cells.current?.inputs[Math.min(code.length, DIGITS - 1)]?.focus(),
     );
