@@ -4,8 +4,20 @@ import typescript from "typescript-eslint";
 
 // A server feature may import only from those before it. Signals carry news the other way.
 const SERVER_LAYERS = [
-  ["accounts", "media", "venues", "push", "moderation", "chat", "events", "payments", "coupons", "membership"],
-  ["outings", "bookings", "bills", "floor", "hosting", "tickets", "discovery", "feed", "hostedLogin", "console"],
+  ["accounts", "media", "venues", "push", "moderation", "chat", "events", "coupons", "payments", "membership"],
+  [
+    "outings",
+    "bookings",
+    "bills",
+    "floor",
+    "hosting",
+    "tickets",
+    "catalogue",
+    "discovery",
+    "feed",
+    "hostedLogin",
+    "console",
+  ],
 ].flat();
 
 const forbidImports = (files, regex, message) => ({

@@ -5,6 +5,7 @@ import { bookingNotices } from "./features/bookings";
 import { catalogueNotices } from "./features/catalogue";
 import { chatNotices } from "./features/chat";
 import { consoleNotices } from "./features/console";
+import { couponNotices } from "./features/coupons";
 import { discoveryNotices } from "./features/discovery";
 import { feedNotices } from "./features/feed";
 import { floorNotices } from "./features/floor";
@@ -24,6 +25,7 @@ const notices = {
   ...catalogueNotices,
   ...chatNotices,
   ...consoleNotices,
+  ...couponNotices,
   ...discoveryNotices,
   ...feedNotices,
   ...floorNotices,

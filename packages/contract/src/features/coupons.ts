@@ -50,3 +50,10 @@ export const couponRefusals = {
   coupon_members_only: refusal(422, "This coupon is for members only.", "该优惠券仅限会员使用。"),
   coupon_min_spend: refusal(422, "This coupon needs an order of {amount} or more.", "该优惠券需订单满 {amount} 可用。"),
 };
+
+export const couponNotices = {
+  coupon_issued: {
+    en: "You have a new coupon: {title}, {amount} off.",
+    zh: "你获得一张优惠券：{title}，立减 {amount}。",
+  },
+};

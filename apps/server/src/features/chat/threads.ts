@@ -1,0 +1,47 @@
+import type { ThreadKind } from "@nightlife/contract";
+import { sql } from "kysely";
+import { newId } from "../../platform/ids";
+import type { Work } from "../../platform/scope";
+
+/** Opens an outing's own thread, or its thread with the manager, with one member. */
+export async function openThread({ db, now }: Work, kind: "outing" | "manager", outingId: string, userId: string) {
+  const threadId = newId();
+  await db
+    .with("thread", (db) => db.insertInto("threads").values({ id: threadId, kind, outingId, lastAt: now }))
+    .insertInto("threadMembers")
+    .values({ threadId, userId, afterSeq: 0, readSeq: 0 })
+    .execute();
+  return threadId;
+}
+
+/** Someone's own notices or support thread, opened on first use. */
+export async function ownThread(
+  work: Work,
+  kind: Extract<ThreadKind, "system" | "support">,
+  ownerId: string,
+): Promise<string> {
+  const id = newId();
+  const thread = await work.db
+    .insertInto("threads")
+    .values({ id, kind, ownerId, lastAt: work.now })
+    .onConflict((conflict) =>
+      conflict.columns(["ownerId", "kind"]).doUpdateSet({ lastSeq: (eb) => eb.ref("threads.lastSeq") }),
+    )
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  if (thread.id === id) await addToThread(work, id, ownerId, "fromStart");
+  return thread.id;
+}
+
+export async function addToThread({ db }: Work, threadId: string, userId: string, reads: "fromStart" | "fromNow") {
+  const afterSeq = reads === "fromStart" ? 0 : sql<number>`(select last_seq from threads where id = ${threadId})`;
+  await db
+    .insertInto("threadMembers")
+    .values({ threadId, userId, afterSeq, readSeq: afterSeq })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function removeFromThread({ db }: Work, threadId: string, userId: string): Promise<void> {
+  await db.deleteFrom("threadMembers").where("threadId", "=", threadId).where("userId", "=", userId).execute();
+}

@@ -1,0 +1,34 @@
+import type { EventStatus, eventSummary } from "@nightlife/contract";
+import type { InferResult } from "kysely";
+import type { z } from "zod";
+import { lookupById } from "../../platform/collections";
+import { anyOf } from "../../platform/database/tables";
+import type { Scope } from "../../platform/scope";
+
+export type ServedEvent = z.output<typeof eventSummary>;
+
+export function statusOf({ status, endsAt }: { status: EventStatus; endsAt: Date }, now: Date): EventStatus {
+  return status === "onSale" && endsAt <= now ? "ended" : status;
+}
+
+/** Events joined to their venues, with the columns that `toEventSummary` reads. */
+export const selectEvents = ({ db }: Scope) =>
+  db
+    .selectFrom("events")
+    .innerJoin("venues", "venues.id", "events.venueId")
+    .select(["events.id", "events.venueId", "events.title", "events.startsAt", "events.endsAt", "events.night"])
+    .select(["events.posterUrl", "events.status", "events.hotScore"])
+    .select(["venues.name as venueName", "venues.city", "venues.address", "venues.timeZone"]);
+
+type EventRow = InferResult<ReturnType<typeof selectEvents>>[number];
+
+export function toEventSummary<Row extends EventRow>(row: Row, now: Date) {
+  const { venueId: id, venueName: name, city, address, timeZone } = row;
+  return { ...row, status: statusOf(row, now), venue: { id, name, city, address, timeZone } };
+}
+
+/** Loads events in one query, and gives a lookup by id. */
+export async function loadEvents(scope: Scope, ids: string[]): Promise<(id: string) => ServedEvent> {
+  const rows = ids.length === 0 ? [] : await selectEvents(scope).where("events.id", "=", anyOf(ids)).execute();
+  return lookupById(rows.map((row) => toEventSummary(row, scope.now)));
+}

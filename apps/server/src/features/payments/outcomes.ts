@@ -1,0 +1,94 @@
+import { formatYuan, type RefundReason } from "@nightlife/contract";
+import { newId } from "../../platform/ids";
+import { refuse } from "../../platform/refusal";
+import { attempt, type Work } from "../../platform/scope";
+import { pinAccount } from "../accounts/users";
+import { notify } from "../chat/notices";
+import { discountFor, freeCoupon, takeCoupon } from "../coupons/coupons";
+import { accountOf, record } from "./ledger";
+import { updateOrder } from "./orderState";
+import type { Callback, Charge } from "./protocol";
+import { queueRefund } from "./refunds";
+import type { OrderRow } from "./schema";
+import { sellerOf } from "./sellers";
+
+/** Books the money and hands over the thing, or refuses. With nothing to pay there is no payment. */
+export async function completeOrder(work: Work, order: OrderRow, paymentId: string | null): Promise<OrderRow> {
+  const { id, userId, couponId, faceFen, amountFen } = order;
+  if (!(await pinAccount(work, userId))) refuse("account_suspended");
+  if (couponId) {
+    await discountFor(work, { couponId, userId, faceFen, orderId: id });
+    await takeCoupon(work, couponId, id, null);
+  }
+  await record(work, [
+    { ...accountOf(order), kind: "payment", amountFen, sourceId: paymentId },
+    { ...accountOf(order), kind: "coupon", amountFen: faceFen - amountFen },
+  ]);
+  const paid = await updateOrder(work, order, {
+    state: "paid",
+    failure: null,
+    fulfilled: true,
+    paymentId,
+    checkAt: null,
+  });
+  await sellerOf(work.platform, order.kind).fulfil(work, paid);
+  return paid;
+}
+
+/** Only a pending order fails, so a stale "failed" never undoes "paid". Any hold stays until it runs out. */
+export async function failOrder(
+  work: Work,
+  order: OrderRow,
+  failure: NonNullable<OrderRow["failure"]>,
+): Promise<OrderRow> {
+  if (order.state !== "pending") return order;
+  await freeCoupon(work, order);
+  return updateOrder(work, order, { state: "failed", failure });
+}
+
+/** Money that bought nothing goes straight back, and counts toward no bill. */
+async function turnAway(work: Work, order: OrderRow, paymentId: string, amountFen: number, reason: RefundReason) {
+  const account = { ...accountOf(order), userId: order.userId, outingId: null };
+  const refundId = await queueRefund(work, { orderId: order.id, paymentId, amountFen, reason });
+  await record(work, [
+    { ...account, kind: "payment", amountFen, sourceId: paymentId },
+    { ...account, kind: "refund", amountFen: -amountFen, sourceId: refundId },
+  ]);
+  const key = reason === "secondCharge" ? "refund_second_charge" : "refund_late";
+  await notify(work, order.userId, key, { amount: formatYuan(amountFen) }, { screen: "orders" });
+}
+
+const ALREADY_PAID = new Set(["outing_has_table", "already_member", "request_not_open"]);
+
+async function applyCharge(work: Work, order: OrderRow, { chargeRef, amountFen }: Charge): Promise<void> {
+  const payment = await work.db
+    .insertInto("payments")
+    .values({ id: newId(), orderId: order.id, chargeRef, amountFen, createdAt: work.now })
+    .onConflict((conflict) => conflict.column("chargeRef").doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  if (!payment) return;
+
+  if (order.state === "paid" || order.state === "refunded")
+    return turnAway(work, order, payment.id, amountFen, "secondCharge");
+  if (amountFen !== order.amountFen) return turnAway(work, order, payment.id, amountFen, "wrongAmount");
+
+  const refusal = await attempt(work, (inner) => completeOrder(inner, order, payment.id));
+  if (!refusal) return;
+  await freeCoupon(work, order);
+  await updateOrder(work, order, {
+    state: "refunded",
+    failure: null,
+    paymentId: payment.id,
+    returnedFen: order.faceFen,
+    checkAt: null,
+  });
+  await turnAway(work, order, payment.id, amountFen, ALREADY_PAID.has(refusal.code) ? "secondCharge" : "late");
+}
+
+/** Takes the provider's word on an order. Any word can come twice, late or out of order. */
+export async function applyCallback(work: Work, news: Callback): Promise<void> {
+  const found = work.db.selectFrom("orders").selectAll().where("providerRef", "=", news.providerRef).forNoKeyUpdate();
+  const order = (await found.executeTakeFirst()) ?? refuse("not_found");
+  await (news.outcome === "paid" ? applyCharge(work, order, news) : failOrder(work, order, news.outcome));
+}

@@ -1,0 +1,86 @@
+import { createAdapter } from "@socket.io/postgres-adapter";
+import type { FastifyInstance } from "fastify";
+import { Server } from "socket.io";
+import { Clock } from "./clock";
+import type { Config } from "./config";
+import { migrate, type Database } from "./database/database";
+import { platformMigrations, type Db } from "./database/tables";
+import type { Authenticator, Feature } from "./feature";
+import { createHttp, equipHttp } from "./http/createHttp";
+import { mountEndpoint } from "./http/endpoints";
+import { forgetOldKeys } from "./http/idempotency";
+import { createBoss, startQueues } from "./jobs";
+import { serveSockets } from "./realtime";
+import type { Platform } from "./scope";
+import { Sweeper } from "./sweeps";
+
+export type Assembly = {
+  app: FastifyInstance;
+  platform: Platform;
+  /** Finishes the requests and sweeps under way, then closes the database. */
+  close(): Promise<void>;
+};
+
+const MAX_SOCKET_MESSAGE_BYTES = 100_000;
+
+const socketMigrations = {
+  "0002-sockets":
+    "create table socket_io_attachments (id bigserial unique, created_at timestamptz default now(), payload bytea)",
+};
+
+export function migrateFeatures(db: Db, features: Feature[]): Promise<void> {
+  return migrate(
+    db,
+    Object.assign({}, platformMigrations, socketMigrations, ...features.map((feature) => feature.migrations)),
+  );
+}
+
+/** Puts a server together on a migrated database. The caller listens, then starts `platform.sweeper`. */
+export async function assemble(
+  config: Config,
+  { db, driver }: Database,
+  features: Feature[],
+  authenticator: Authenticator,
+): Promise<Assembly> {
+  const app = createHttp(config);
+  const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES });
+  if (driver)
+    io.adapter(createAdapter(driver, { errorHandler: (err) => app.log.warn({ err }, "Socket relay failed") }));
+
+  const sweeps = [...features.flatMap((feature) => feature.sweeps ?? []), forgetOldKeys];
+  const platform: Platform = {
+    config,
+    db,
+    io,
+    clock: new Clock(),
+    log: app.log,
+    boss: createBoss(db),
+    sweeper: new Sweeper(sweeps),
+    provisions: features.flatMap((feature) => feature.provides ?? []),
+  };
+
+  await startQueues(platform, sweeps);
+  await equipHttp(app, platform);
+  for (const feature of features) {
+    await app.register(async (scope) => {
+      await feature.mount?.(scope, platform);
+      for (const endpoint of feature.endpoints ?? []) mountEndpoint(scope, platform, authenticator, endpoint);
+    });
+  }
+  serveSockets(
+    platform,
+    authenticator,
+    features.flatMap((feature) => feature.sockets ?? []),
+  );
+
+  async function close() {
+    await platform.sweeper.stop();
+    // Dropping the transports, not disconnecting, lets clients reconnect by themselves to another process.
+    io.engine.close();
+    await app.close();
+    await io.of("/").adapter.close();
+    await platform.boss.stop({ graceful: false, wait: true });
+    await db.destroy();
+  }
+  return { app, platform, close };
+}

@@ -1,0 +1,34 @@
+import pg from "pg";
+import { NUMBER_TYPES, type ConnectionPool } from "./connection";
+
+const POOL_SIZE = 16;
+const MAX_PREPARED_STATEMENTS = 1000;
+
+for (const type of Object.values(NUMBER_TYPES)) pg.types.setTypeParser(type, Number);
+
+export function openPostgres(connectionString: string): { pool: ConnectionPool; driver: pg.Pool } {
+  const driver = new pg.Pool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 });
+  // A lost connection fails the query that was using it. Left unheard, it would also end the process.
+  const ignore = () => undefined;
+  driver.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+
+  // Naming a statement has PostgreSQL plan it once for each connection.
+  const names = new Map<string, string>();
+  function nameOf(text: string) {
+    if (!names.has(text) && names.size < MAX_PREPARED_STATEMENTS) names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+
+  const pool: ConnectionPool = {
+    async connect() {
+      const client = await driver.connect();
+      return {
+        query: (text, values) =>
+          values?.length ? client.query({ name: nameOf(text), text, values: [...values] }) : client.query(text),
+        release: () => client.release(),
+      };
+    },
+    end: () => driver.end(),
+  };
+  return { pool, driver };
+}

@@ -1,0 +1,40 @@
+import { sql, type ColumnType, type Generated, type Kysely } from "kysely";
+
+/** Each feature's `schema.ts` adds its own tables to this interface. Columns are snake_case in SQL. */
+export interface Tables {
+  settings: { name: string; value: string };
+  idempotencyKeys: {
+    userId: string;
+    key: string;
+    fingerprint: string;
+    answer: string | null;
+    createdAt: Generated<Date>;
+  };
+}
+
+export type Db = Kysely<Tables>;
+
+/** A jsonb column: read as its value, written as `JSON.stringify(value)`. */
+export type Json<Value> = ColumnType<
+  Value,
+  null extends Value ? string | null : string,
+  null extends Value ? string | null : string
+>;
+
+/** For `where(column, "=", anyOf(ids))`: one statement whatever the count, none included. */
+export const anyOf = (ids: Iterable<string>) => sql<string>`any(${[...new Set(ids)]}::uuid[])`;
+
+export const platformMigrations = {
+  "0001-platform": `
+    create table settings (name text primary key, value text not null);
+    create table idempotency_keys (
+      user_id uuid not null,
+      key text not null,
+      fingerprint text not null,
+      answer text,
+      created_at timestamptz not null default now(),
+      primary key (user_id, key)
+    );
+    create index on idempotency_keys using brin (created_at);
+  `,
+};

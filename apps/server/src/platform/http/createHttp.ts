@@ -1,0 +1,78 @@
+import cookie from "@fastify/cookie";
+import helmet from "@fastify/helmet";
+import swagger from "@fastify/swagger";
+import { limits, SERVER_TIME_HEADER } from "@nightlife/contract";
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from "fastify";
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { sql } from "kysely";
+import type { Config } from "../config";
+import { Refusal } from "../refusal";
+import type { Platform } from "../scope";
+import { languageOfRequest } from "./endpoints";
+import { asRefusal } from "./errors";
+
+function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+  const refusal = asRefusal(error, request.log);
+  void reply
+    .status(refusal.status)
+    .type("application/json")
+    .send({ error: refusal.describe(languageOfRequest(request)) });
+}
+
+export function createHttp(config: Config): FastifyInstance {
+  return Fastify({
+    logger: { level: config.logLevel },
+    bodyLimit: limits.jsonBytes,
+    forceCloseConnections: "idle",
+    frameworkErrors: sendRefusal,
+  });
+}
+
+/** What every route shares: headers, errors, JSON, health and the API's description. */
+export async function equipHttp(app: FastifyInstance, platform: Platform): Promise<void> {
+  const https = platform.config.publicUrl?.startsWith("https:") ?? false;
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler((request, reply) => sendRefusal(new Refusal("not_found"), request, reply));
+
+  // Clients often label a request as JSON and send nothing.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body: string, done) =>
+    body === "" ? done(null, undefined) : void parseJson(request, body, done),
+  );
+
+  app.addHook("onSend", (_request, reply, payload, done) => {
+    void reply.header(SERVER_TIME_HEADER, platform.clock.now().toISOString());
+    done(null, payload);
+  });
+
+  await app.register(cookie, { secret: platform.config.secret, parseOptions: { httpOnly: true, secure: https } });
+  await app.register(helmet, {
+    hsts: https,
+    contentSecurityPolicy: {
+      directives: {
+        // Skia is WebAssembly on the web, and picked photos are blobs until they are uploaded.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        imgSrc: ["'self'", "data:", "blob:", "https:"],
+        connectSrc: ["'self'", "data:", "blob:", "https:"],
+        workerSrc: ["'self'", "blob:"],
+        formAction: ["'self'", "nightlife:"],
+        upgradeInsecureRequests: https ? [] : null,
+      },
+    },
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Nightlife", version: "1" },
+      components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
+    },
+    transform: (route) => (route.schema?.summary ? jsonSchemaTransform(route) : { ...route, schema: { hide: true } }),
+  });
+
+  app.get("/openapi.json", async () => app.swagger());
+  app.get("/health", async () => {
+    await sql`select 1`.execute(platform.db);
+    return { ok: true };
+  });
+}
