@@ -1,7 +1,7 @@
 import { api } from "@nightlife/contract";
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from "@playwright/test";
-import { startDemo } from "./startDemo";
-import { createWorld, type World } from "./world";
+import { spawnDemo } from "../../apps/server/src/testing/spawnDemo";
+import { createWorld, type World } from "../../apps/server/src/testing/world";
 
 export const PHONE_SCREEN = { width: 390, height: 844 };
 
@@ -17,7 +17,7 @@ export const test = base.extend<{ openApp: OpenApp }, { world: World; emptyDemo:
 
   world: [
     async ({ emptyDemo }, use) => {
-      const { url, stop } = await startDemo({ empty: emptyDemo });
+      const { url, stop } = await spawnDemo({ empty: emptyDemo });
       try {
         await use(await createWorld(url));
       } finally {

@@ -2,17 +2,17 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
 
-const root = join(import.meta.dirname, "../..");
+const root = join(import.meta.dirname, "../../../..");
 
-/** Starts a demo server of its own on a free port, with its database in memory. */
-export async function startDemo({ empty }: { empty: boolean }) {
+/** Starts the demo as a process of its own, in memory unless told otherwise. `stop` kills it outright. */
+export async function spawnDemo({ empty = true, data = "memory", port = 0, databaseUrl = undefined, env = {} } = {}) {
   const program = process.env.NIGHTLIFE_BIN
     ? ["dist/nightlife.mjs"]
     : ["--import", "tsx", "apps/server/src/cli/main.ts"];
-  const options = ["--data", "memory", "--port", "0", ...(empty ? ["--empty"] : [])];
+  const options = ["--data", data, "--port", String(port), ...(empty ? ["--empty"] : [])];
   const child = spawn(process.execPath, [...program, "demo", ...options], {
     cwd: root,
-    env: { ...process.env, DATABASE_URL: undefined, TSX_TSCONFIG_PATH: "apps/server/tsconfig.json" },
+    env: { ...process.env, DATABASE_URL: databaseUrl, ...env },
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exited = once(child, "exit");
@@ -31,5 +31,5 @@ export async function startDemo({ empty }: { empty: boolean }) {
     child.kill("SIGKILL");
     await exited;
   };
-  return { url, stop };
+  return { url, stop, pid: child.pid };
 }

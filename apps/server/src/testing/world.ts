@@ -64,16 +64,28 @@ export async function createWorld(url: string) {
     return { ...created, tables, seats };
   }
 
-  /** Places an order and pays it on the sandbox's page. */
-  async function pay(payer: Actor, body: object) {
-    const { id, payUrl } = await payer.call(api.placeOrder, { body });
-    if (payUrl)
-      await fetch(new URL(payUrl, url), {
-        method: "POST",
-        body: new URLSearchParams({ outcome: "paid" }),
-        redirect: "manual",
-      });
-    return payer.call(api.getOrder, { params: { id } });
+  /** Posts an outcome to the sandbox's pay page: paid, failed, cancelled or lost. */
+  async function submit({ payUrl }: { payUrl: string }, outcome = "paid") {
+    const response = await fetch(payUrl, {
+      method: "POST",
+      body: new URLSearchParams({ outcome }),
+      redirect: "manual",
+    });
+    if (response.status !== 303) throw new Error(`The pay page answered ${response.status}: ${await response.text()}`);
+  }
+
+  /** Places an order, pays it on the sandbox's page and answers the order. */
+  async function pay(payer: Actor, body: object, outcome = "paid") {
+    const order = await payer.call(api.placeOrder, { body });
+    if (order.payUrl) await submit(order, outcome);
+    return payer.call(api.getOrder, { params: { id: order.id } });
+  }
+
+  /** Joins with the invite code, paying the share if one is due. */
+  async function join(joiner: Actor, { id, inviteCode }: { id: string; inviteCode: string }) {
+    const { shareFen } = await joiner.call(api.getOuting, { params: { id }, query: { invite: inviteCode } });
+    if (shareFen > 0) return pay(joiner, { kind: "share", outingId: id, inviteCode });
+    await joiner.call(api.joinOuting, { params: { id }, body: { inviteCode } });
   }
 
   /** Holds the table, pays its deposit and answers the outing. */
@@ -93,7 +105,9 @@ export async function createWorld(url: string) {
     manager: (venueId: string, nickname = "Test Manager") => person(nickname, { role: "manager", venueIds: [venueId] }),
     venue,
     event,
+    submit,
     pay,
+    join,
     lockTable,
     now,
     advance,

@@ -1,0 +1,11 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["apps/server/src/**/*.test.ts", "packages/*/src/**/*.test.ts"],
+    globalSetup: "apps/server/src/testing/globalSetup.ts",
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000 } },
+  },
+});
