@@ -32,7 +32,7 @@ export function describeIssue(issue: z.core.$ZodIssue, language: Language): stri
   return typeof translated === "string" ? translated : issue.message;
 }
 
-export const id = z.uuid();
+export const id = z.uuid().toLowerCase();
 export const byId = z.object({ id });
 
 /** An ISO time on the wire and in the app (`z.input`), a Date on the server (`z.output`). */

@@ -55,6 +55,7 @@ export async function cancelEvent(work: Work, actor: Actor, eventId: string) {
   const event = await getEvent(work, actor, eventId);
   await requireVenueStaff(work, actor, event.venueId);
   if (event.status === "cancelled") return event;
+  if (event.status === "ended") refuse("event_ended");
 
   await work.db.updateTable("events").set({ status: "cancelled" }).where("id", "=", eventId).execute();
   await send(work, eventCancelled, { eventId });

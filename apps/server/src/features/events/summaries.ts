@@ -22,7 +22,7 @@ export const selectEvents = ({ db }: Scope) =>
 
 type EventRow = InferResult<ReturnType<typeof selectEvents>>[number];
 
-export function toEventSummary<Row extends EventRow>(row: Row, now: Date) {
+export function toEventSummary<Row extends EventRow>(row: Row, now: Date): Omit<Row, "status"> & ServedEvent {
   const { venueId: id, venueName: name, city, address, timeZone } = row;
   return { ...row, status: statusOf(row, now), venue: { id, name, city, address, timeZone } };
 }

@@ -1,0 +1,79 @@
+import { formatYuan } from "@nightlife/contract";
+import { sql } from "kysely";
+import { newSecretCode } from "../../platform/ids";
+import { refuse } from "../../platform/refusal";
+import type { Scope } from "../../platform/scope";
+import { openThread } from "../chat/threads";
+import { announcePlace } from "../events/mapWatch";
+import { announceOuting, tellParty } from "../outings/announcements";
+import { loadOuting, lockOuting, updateOuting } from "../outings/records";
+import { makeLasting, requireUpcoming } from "../outings/starting";
+import type { Seller } from "../payments/sellers";
+import { clearWayTo, requireAvailable, requireRoomFor } from "./holds";
+import { arrangeManager } from "./managers";
+import { lockTable } from "./tables";
+import { dropWishes } from "./wishes";
+
+async function ownBooking({ db }: Scope, userId: string, id: string) {
+  const booking = await db
+    .selectFrom("bookings")
+    .selectAll()
+    .where("id", "=", id)
+    .where("initiatorId", "=", userId)
+    .executeTakeFirst();
+  return booking ?? refuse("not_found");
+}
+
+export const depositSeller: Seller<"deposit"> = {
+  kind: "deposit",
+
+  async offer(work, buyer, { bookingId }) {
+    const { id, outingId } = await ownBooking(work, buyer.id, bookingId);
+    const outing = await loadOuting(work, outingId);
+    const { booking } = outing;
+    if (outing.eventStatus !== "onSale") refuse("event_not_on_sale");
+    if (outing.phase !== "open") refuse("outing_over");
+    if (outing.paidBooking) refuse("outing_has_table");
+    if (booking?.id !== id || !booking.heldUntil) refuse("hold_expired");
+    return {
+      subject: `deposit ${id}`,
+      lines: [{ label: booking.table.label, qty: 1, unitFen: booking.table.depositFen }],
+      eventId: outing.eventId,
+      outingId,
+      heldUntil: booking.heldUntil,
+      cutOffAt: booking.cutOffAt,
+    };
+  },
+
+  async fulfil(work, { id: depositOrderId, userId, purchase }) {
+    const booking = await ownBooking(work, userId, purchase.bookingId);
+    const before = await lockOuting(work, booking.outingId);
+    const table = await lockTable(work, booking.tableId);
+    requireRoomFor(before, booking);
+    requireAvailable(table, userId);
+    // Within the hold the table is theirs, even if the doors opened while they paid. Later it is a new purchase.
+    const inTime = table.state === "held" && table.bookingId === booking.id;
+    if (!inTime) {
+      requireUpcoming(table, work.now);
+      await clearWayTo(work, table, userId);
+    }
+
+    await work.db
+      .updateTable("bookings")
+      .set({ state: "locked", depositOrderId, passCode: newSecretCode() })
+      .where("id", "=", booking.id)
+      .execute();
+    const outing = await makeLasting(work, before);
+    const managerThreadId = await openThread(work, "manager", outing.id, userId);
+    await updateOuting(work, outing.id, { bookingId: booking.id, managerThreadId, version: sql`version + 1` });
+    await tellParty(work, outing, "table_locked", {
+      table: booking.tableLabel,
+      amount: formatYuan(booking.depositFen),
+    });
+    await arrangeManager(work, await loadOuting(work, outing.id));
+    await dropWishes(work, { userId, eventId: outing.eventId });
+
+    announcePlace(work, { eventId: outing.eventId, kind: "table", id: table.id, state: "locked", heldUntil: null });
+    await announceOuting(work, outing);
+  },
+};

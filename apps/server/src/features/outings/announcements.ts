@@ -1,0 +1,60 @@
+import type { Destination, NoticeKey, WordingValues } from "@nightlife/contract";
+import { anyOf } from "../../platform/database/tables";
+import { ok } from "../../platform/http/endpoints";
+import { emit, onSocket, userRoom, watchOnly } from "../../platform/realtime";
+import type { Work } from "../../platform/scope";
+import { notify, postNotice } from "../chat/notices";
+import { isOver } from "./access";
+import { loadOuting } from "./records";
+import type { OutingRecord } from "./summaries";
+
+const ROOM_PREFIX = "outing:";
+
+export const insiderRooms = ({ memberIds, managerId }: OutingRecord) =>
+  [...memberIds, ...(managerId ? [managerId] : [])].map(userRoom);
+
+/** Call it last, with the outing as it was before: it tells those who were in it then and those who are now. */
+export async function announceOuting(work: Work, before: OutingRecord): Promise<OutingRecord> {
+  const after = await loadOuting(work, before.id);
+  const { id: outingId, version, state, memberCount, seatsLeft } = after;
+  emit(work, [...insiderRooms(before), ...insiderRooms(after)], "outing:changed", { outingId, version });
+
+  if (before.visibility === "public" || after.visibility === "public") {
+    const listed = after.visibility === "public" && !isOver(after) && after.endsAt > work.now;
+    emit(work, [ROOM_PREFIX + outingId], "outing:seats", { outingId, state, memberCount, seatsLeft, listed });
+  }
+  return after;
+}
+
+/** A notice in the outing's chat. */
+export async function tellParty(
+  work: Work,
+  { threadId }: OutingRecord,
+  key: NoticeKey,
+  values?: WordingValues,
+  opens?: Destination,
+) {
+  if (threadId) await postNotice(work, threadId, key, values, opens);
+}
+
+/** A notice to each member by themselves, for news that they must not miss. */
+export async function tellEachMember(work: Work, outing: OutingRecord, key: NoticeKey) {
+  const values = { title: outing.title, event: outing.eventTitle };
+  for (const userId of outing.memberIds.toSorted())
+    await notify(work, userId, key, values, { screen: "outing", id: outing.id });
+}
+
+export const watchOutings = onSocket("outings:watch", async ({ db }, { socket, payload }) => {
+  const listed = await db
+    .selectFrom("outings")
+    .select("id")
+    .where("id", "=", anyOf(payload.outingIds))
+    .where("visibility", "=", "public")
+    .execute();
+  await watchOnly(
+    socket,
+    ROOM_PREFIX,
+    listed.map(({ id }) => ROOM_PREFIX + id),
+  );
+  return ok;
+});
