@@ -1,5 +1,6 @@
 import { afterAll, inject } from "vitest";
 import { startDemo } from "../cli/startDemo";
+import { createCrowd } from "./crowd";
 import { createDatabase } from "./postgres";
 import { connectSocket } from "./sockets";
 import { createWorld } from "./world";
@@ -33,7 +34,14 @@ export async function testServer(env = {}) {
     return rows.map(({ notice }) => notice.key);
   }
 
-  return { ...(await createWorld(url)), platform, databaseUrl, noticesOf, connect: (who) => connectSocket(url, who) };
+  return {
+    ...(await createWorld(url)),
+    platform,
+    databaseUrl,
+    noticesOf,
+    crowd: (count) => createCrowd(platform, url, count),
+    connect: (who) => connectSocket(url, who),
+  };
 }
 
 /** "409 just_taken" for a call that is refused, and "ok" for one that isn't. */
