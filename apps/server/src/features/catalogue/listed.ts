@@ -1,0 +1,17 @@
+import { sql, type InferResult } from "kysely";
+import type { Scope } from "../../platform/scope";
+import { selectEvents, toEventSummary } from "../events/summaries";
+
+/** Events as a row of a list shows them to one person. */
+export const selectListed = (scope: Scope, viewerId: string) =>
+  selectEvents(scope).select([
+    sql<number | null>`(select min(price_fen) from ticket_tiers where event_id = events.id and quota > 0)`.as(
+      "lowestPriceFen",
+    ),
+    sql<boolean>`exists (select from want_to_go where event_id = events.id and user_id = ${viewerId})`.as("wantToGo"),
+  ]);
+
+export const onSaleAt = (now: Date) => sql<boolean>`(events.status = 'onSale' and events.ends_at > ${now})`;
+
+export const toListed = ({ now }: Scope, rows: InferResult<ReturnType<typeof selectListed>>) =>
+  rows.map((row) => toEventSummary(row, now));

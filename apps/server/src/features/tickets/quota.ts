@@ -1,0 +1,132 @@
+import { limits } from "@nightlife/contract";
+import { sql } from "kysely";
+import { refuse } from "../../platform/refusal";
+import type { Scope, Work } from "../../platform/scope";
+import { deadlineSweep, SWEEP_BATCH } from "../../platform/sweeps";
+import { pinAccount } from "../accounts/users";
+import { failOrder } from "../payments/outcomes";
+import type { OrderRow } from "../payments/schema";
+import type { Offer } from "../payments/sellers";
+import { refuseShortage, requireTicketsOnSale } from "./sale";
+
+export type Unseated = { tierId: string; qty: number };
+
+/** An unseated tier that is on sale, as one buyer sees it: their own hold counts as left. */
+async function loadTier({ db, now }: Scope, buyerId: string, tierId: string) {
+  const liveHolds = sql`from quota_holds where tier_id = tier.id and held_until > ${now}`;
+  const tier = await db
+    .selectFrom("ticketTiers as tier")
+    .innerJoin("events", "events.id", "tier.eventId")
+    .leftJoin("tierStock", "tierStock.tierId", "tier.id")
+    .select(["tier.eventId", "tier.name", "tier.priceFen", "tier.seated", "events.status", "events.endsAt"])
+    // Holds are only added up when the exact figure could matter.
+    .select(
+      sql<number>`case when quota - taken >= ${limits.seatsPerHold} then quota - taken
+        else quota - sold - (select coalesce(sum(qty), 0) ${liveHolds} and user_id <> ${buyerId}) end`.as("left"),
+    )
+    .select(
+      sql<Date | null>`(select held_until ${liveHolds} and user_id = ${buyerId} and event_id = events.id)`.as(
+        "heldUntil",
+      ),
+    )
+    .where("tier.id", "=", tierId)
+    .executeTakeFirst();
+  if (!tier) refuse("not_found");
+  requireTicketsOnSale(tier, now);
+  return tier.seated ? refuse("tier_needs_seats", { tier: tier.name }) : tier;
+}
+
+export async function offerQuota(work: Work, buyerId: string, { tierId, qty }: Unseated): Promise<Offer> {
+  const { eventId, name, priceFen, left, heldUntil } = await loadTier(work, buyerId, tierId);
+  if (left < qty) refuseShortage(name, left);
+  const lines = [{ label: name, qty, unitFen: priceFen }];
+  return { subject: `tier:${tierId}:${qty}`, lines, eventId, heldUntil: heldUntil ?? undefined };
+}
+
+export async function returnStock({ db }: Work, { tierId, qty }: Unseated): Promise<void> {
+  if (qty > 0) await sql`update tier_stock set taken = taken - ${qty} where tier_id = ${tierId}`.execute(db);
+}
+
+/** Skips a hold that is being paid for at this moment. */
+async function clearLapsedHolds(work: Work, tierId: string): Promise<void> {
+  const { rows } = await sql<{ qty: number }>`
+    delete from quota_holds where (user_id, event_id) in (
+      select user_id, event_id from quota_holds
+      where tier_id = ${tierId} and held_until <= ${work.now} for update skip locked)
+    returning qty`.execute(work.db);
+  await returnStock(work, { tierId, qty: rows.reduce((total, { qty }) => total + qty, 0) });
+}
+
+/** The one statement that decides who gets the last tickets. */
+async function tryTakeStock({ db }: Work, { tierId, qty }: Unseated): Promise<boolean> {
+  const quota = sql`(select quota from ticket_tiers where id = ${tierId})`;
+  const { rows } = await sql`
+    insert into tier_stock (tier_id, taken) select ${tierId}::uuid, ${qty}::int where ${qty} <= ${quota}
+    on conflict (tier_id) do update set taken = tier_stock.taken + excluded.taken
+      where tier_stock.taken + excluded.taken <= ${quota}
+    returning taken`.execute(db);
+  return rows.length > 0;
+}
+
+async function takeStock(work: Work, buyerId: string, wanted: Unseated): Promise<void> {
+  if (await tryTakeStock(work, wanted)) return;
+  await clearLapsedHolds(work, wanted.tierId);
+  if (await tryTakeStock(work, wanted)) return;
+  const { name, left } = await loadTier(work, buyerId, wanted.tierId);
+  refuseShortage(name, Math.min(left, wanted.qty - 1));
+}
+
+/** Holds the order's tickets, in place of whatever the buyer's last order for the event held. */
+export async function reserveQuota(work: Work, order: OrderRow, wanted: Unseated): Promise<void> {
+  const { db } = work;
+  const { id: orderId, userId, eventId, expiresAt: heldUntil } = order;
+  await pinAccount(work, userId);
+  const mine = db.deleteFrom("quotaHolds").where("userId", "=", userId).where("eventId", "=", eventId);
+  const replaced = await mine.returningAll().executeTakeFirst();
+  if (replaced) {
+    const earlier = db.selectFrom("orders").selectAll().where("id", "=", replaced.orderId).forNoKeyUpdate();
+    await failOrder(work, await earlier.executeTakeFirstOrThrow(), "cancelled");
+    await returnStock(work, replaced);
+  }
+  await db
+    .insertInto("quotaHolds")
+    .values({ ...wanted, userId, eventId, orderId, heldUntil })
+    .execute();
+  await takeStock(work, userId, wanted);
+}
+
+/** Turns the buyer's hold into a sale. Late money, whose hold is gone, takes what is left like a new order. */
+export async function sellQuota(work: Work, { userId, eventId }: OrderRow, { tierId, qty }: Unseated): Promise<void> {
+  const { db } = work;
+  const { name } = await loadTier(work, userId, tierId);
+  const mine = db.deleteFrom("quotaHolds").where("userId", "=", userId).where("eventId", "=", eventId);
+  const held = (await mine.where("tierId", "=", tierId).returning("qty").executeTakeFirst())?.qty ?? 0;
+  if (held < qty) await takeStock(work, userId, { tierId, qty: qty - held });
+  else await returnStock(work, { tierId, qty: held - qty });
+
+  // Operations may have lowered the quota under the hold.
+  const counted = await sql`
+    update ticket_tiers set sold = sold + ${qty} where id = ${tierId} and sold + ${qty} <= quota returning id`.execute(
+    db,
+  );
+  if (counted.rows.length === 0) refuseShortage(name, 0);
+}
+
+export async function dropQuotaHolds(work: Work, userId: string): Promise<void> {
+  const holds = await work.db.deleteFrom("quotaHolds").where("userId", "=", userId).returningAll().execute();
+  for (const hold of holds) await returnStock(work, hold);
+}
+
+export const tidyLapsedQuota = deadlineSweep(
+  "clear lapsed ticket holds",
+  60,
+  ({ db, now }) =>
+    db
+      .selectFrom("quotaHolds")
+      .select("tierId as id")
+      .distinct()
+      .where("heldUntil", "<=", now)
+      .limit(SWEEP_BATCH)
+      .execute(),
+  (work, { id }) => clearLapsedHolds(work, id),
+);
