@@ -15,7 +15,7 @@ function rescore({ db }: Scope, which: RawBuilder<boolean>) {
         + ${sql.lit(POINTS.ticket)} * (select count(*) from tickets where event_id = events.id and state <> 'refunded')
         + ${sql.lit(POINTS.outingMember)} * (
           select count(*) from outings join outing_members on outing_members.outing_id = outings.id
-          where outings.event_id = events.id and outings.state <> 'cancelled')
+          where outings.event_id = events.id and outings.phase <> 'cancelled' and not outings.provisional)
         + coalesce((select boost from event_boosts where event_id = events.id), 0) as score
       from events where ${which}
     )
