@@ -11,6 +11,12 @@ export type Config = {
   /** Shows sign-in codes and takes local billing. */
   demo: boolean;
   logLevel: string;
+  /** The proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string;
+  /** Limits on one network address. The demo has none. */
+  perAddress?: { requestsPerMinute: number; codesPerHour: number };
+  /** Without it there is no /metrics. */
+  metricsToken?: string;
   /** Settings that belong to one feature, which reads and checks them as it starts. */
   env: Record<string, string | undefined>;
 };

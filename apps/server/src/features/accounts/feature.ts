@@ -13,7 +13,7 @@ export const accounts: Feature = {
   migrations,
   sweeps: [deliverCode, forgetOldCodes, endIdleSessions],
   endpoints: [
-    write(api.requestCode, (work, { body, language }) => sendCode(work, body.phone, language)),
+    write(api.requestCode, (work, { body, language, request }) => sendCode(work, body.phone, language, request.ip)),
     read(api.verifyCode, async ({ platform }, { body, reply }) =>
       deliverGrant(reply, await redeemCode(platform, body, startSession), body.useCookie),
     ),

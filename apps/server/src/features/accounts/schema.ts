@@ -24,6 +24,7 @@ declare module "../../platform/database/tables" {
     signInCodes: {
       id: string;
       phone: string;
+      address: string | null;
       digest: string;
       guesses: Generated<number>;
       expiresAt: Date;
@@ -72,12 +73,14 @@ export const migrations = {
     create table sign_in_codes (
       id uuid primary key,
       phone text not null,
+      address text,
       digest text not null,
       guesses integer not null default 0,
       expires_at timestamptz not null,
       sent_at timestamptz not null
     );
     create index on sign_in_codes (phone, sent_at);
+    create index on sign_in_codes (address, sent_at);
 
     create table admin_log (
       id uuid primary key,

@@ -1,15 +1,20 @@
 import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import { limits, SERVER_TIME_HEADER } from "@nightlife/contract";
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from "fastify";
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { sql } from "kysely";
 import type { Config } from "../config";
+import { loggerOptions } from "../logging";
 import { Refusal } from "../refusal";
 import type { Platform } from "../scope";
 import { languageOfRequest } from "./endpoints";
 import { asRefusal } from "./errors";
+import { serveMetrics } from "./metrics";
+
+const SLOWEST_UPLOAD_MS = 120_000;
 
 function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply) {
   const refusal = asRefusal(error, request.log);
@@ -21,7 +26,11 @@ function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyRepl
 
 export function createHttp(config: Config): FastifyInstance {
   return Fastify({
-    logger: { level: config.logLevel },
+    logger: loggerOptions(config.logLevel),
+    trustProxy: config.trustProxy,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    // While it closes, requests on open connections are still answered.
+    return503OnClosing: false,
     bodyLimit: limits.jsonBytes,
     forceCloseConnections: "idle",
     frameworkErrors: sendRefusal,
@@ -45,6 +54,17 @@ export async function equipHttp(app: FastifyInstance, platform: Platform): Promi
     void reply.header(SERVER_TIME_HEADER, platform.clock.now().toISOString());
     done(null, payload);
   });
+
+  const { perAddress, metricsToken } = platform.config;
+  if (metricsToken) serveMetrics(app, platform, metricsToken);
+  if (perAddress) {
+    await app.register(rateLimit, { global: false });
+    const limit = app.rateLimit({ max: perAddress.requestsPerMinute, timeWindow: "1 minute" });
+    // Every guest's payment comes back from the gateway's one address.
+    app.addHook("onRequest", async (request, reply) => {
+      if (!request.routeOptions.url?.startsWith("/gateway/")) await limit.call(app, request, reply);
+    });
+  }
 
   await app.register(cookie, { secret: platform.config.secret, parseOptions: { httpOnly: true, secure: https } });
   await app.register(helmet, {

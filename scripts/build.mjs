@@ -1,0 +1,5 @@
+import { buildAll } from "./builds.mjs";
+import { install } from "./steps.mjs";
+
+await install();
+await buildAll();
