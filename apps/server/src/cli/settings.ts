@@ -40,6 +40,11 @@ export const storageSettings = z.object({
   MEDIA_DIR: given.transform((folder) => resolve(folder)),
 });
 
+/** For trying an operator's own gateway with the demo's clock, in place of the sandbox. */
+export const demoGatewaySettings = z
+  .object({ DEMO_GATEWAY_URL: secureUrl, DEMO_GATEWAY_SECRET: signingKey })
+  .transform(({ DEMO_GATEWAY_URL: url, DEMO_GATEWAY_SECRET: secret }) => ({ url, secret }));
+
 const serverSettings = storageSettings.extend({
   PUBLIC_URL: secureUrl.refine((url) => new URL(url).pathname === "/", "must have no path."),
   TOKEN_SECRET: secret,

@@ -1,4 +1,3 @@
-import { createAdapter } from "@socket.io/postgres-adapter";
 import type { FastifyInstance } from "fastify";
 import { Server } from "socket.io";
 import { Clock } from "./clock";
@@ -11,6 +10,7 @@ import { mountEndpoint } from "./http/endpoints";
 import { forgetOldKeys } from "./http/idempotency";
 import { createBoss, startQueues } from "./jobs";
 import { serveSockets } from "./realtime";
+import { relayBetweenProcesses, relayMigrations } from "./relay";
 import type { Platform } from "./scope";
 import { Sweeper } from "./sweeps";
 
@@ -23,29 +23,23 @@ export type Assembly = {
 
 const MAX_SOCKET_MESSAGE_BYTES = 100_000;
 
-const socketMigrations = {
-  "0002-sockets":
-    "create table socket_io_attachments (id bigserial unique, created_at timestamptz default now(), payload bytea)",
-};
-
 export function migrateFeatures(db: Db, features: Feature[]): Promise<void> {
   return migrate(
     db,
-    Object.assign({}, platformMigrations, socketMigrations, ...features.map((feature) => feature.migrations)),
+    Object.assign({}, platformMigrations, relayMigrations, ...features.map((feature) => feature.migrations)),
   );
 }
 
 /** Puts a server together on a migrated database. The caller listens, then starts `platform.sweeper`. */
 export async function assemble(
   config: Config,
-  { db, driver }: Database,
+  { db, url }: Database,
   features: Feature[],
   authenticator: Authenticator,
 ): Promise<Assembly> {
   const app = createHttp(config);
   const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES });
-  if (driver)
-    io.adapter(createAdapter(driver, { errorHandler: (err) => app.log.warn({ err }, "Socket relay failed") }));
+  const closeRelay = url ? relayBetweenProcesses(io, url, app.log) : undefined;
 
   const sweeps = [...features.flatMap((feature) => feature.sweeps ?? []), forgetOldKeys];
   const platform: Platform = {
@@ -78,7 +72,7 @@ export async function assemble(
     // Dropping the transports, not disconnecting, lets clients reconnect by themselves to another process.
     io.engine.close();
     await app.close();
-    await io.of("/").adapter.close();
+    await closeRelay?.();
     await platform.boss.stop({ graceful: false, wait: true });
     await db.destroy();
   }

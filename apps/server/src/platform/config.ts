@@ -4,7 +4,12 @@ export type Config = {
   /** Signs tokens. */
   secret: string;
   /** The operator's gateway for payments, sign-in codes and push; docs/gateway.md has the protocol. */
-  gateway: { url: string; secret: string };
+  gateway: {
+    url: string;
+    secret: string;
+    /** The demo's sandbox, which a phone reaches by another address than this server itself does. */
+    onThisServer?: boolean;
+  };
   mediaDir: string;
   /** The app's web build. */
   webDir: string;

@@ -1,13 +1,12 @@
 import { randomInt } from "node:crypto";
 import { signTokens } from "../features/accounts/tokens";
 import { newId } from "../platform/ids";
-import { clientOf } from "./client";
 
 const BATCH = 2000;
 
 /** Many signed-in people at once, written straight to the database: signing each in would outlast the test. */
-export async function createCrowd({ db, config }, url, count) {
-  const prefix = `+1${randomInt(1000, 9999)}`;
+export async function createCrowd({ db, config }, clientFor, count) {
+  const prefix = `+1${randomInt(1e6, 1e7)}`;
   const people = Array.from({ length: count }, (_, index) => ({
     id: newId(),
     sessionId: newId(),
@@ -29,7 +28,7 @@ export async function createCrowd({ db, config }, url, count) {
   return Promise.all(
     people.map(async (person) => {
       const { accessToken: token } = await signTokens(config, person.sessionId, 1);
-      return { ...person, token, call: clientOf(url, token) };
+      return { ...person, token, call: clientFor(token) };
     }),
   );
 }

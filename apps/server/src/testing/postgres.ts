@@ -49,6 +49,7 @@ export async function startPostgres({ durable = false } = {}) {
   await control("start");
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    folder,
     /** As after a crash. */
     restart: () => control("restart"),
     stop: () => control("stop").finally(() => rm(folder, { recursive: true })),

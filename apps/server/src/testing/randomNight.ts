@@ -19,13 +19,15 @@ export function seededDice(seed) {
 
 /**
  * The moves that one party can make, in any order, allowed or not. Each takes the dice.
- * `orders` collects every order placed, and `charged` those whose money the provider took.
+ * `orders` and `items` collect what was acknowledged, and `charged` the orders whose money the provider took.
  */
 export function partyMoves(world, { outing, host, guests, manager, tables }) {
   const params = { id: outing.id };
   const everyone = [host, ...guests];
   const orders = [];
   const charged = new Set();
+  const items = [];
+  const cancellation = { late: false };
   const bill = () => host.call(api.getBill, { params });
   const ids = (people) => people.map(({ id }) => id);
 
@@ -71,7 +73,10 @@ export function partyMoves(world, { outing, host, guests, manager, tables }) {
       buy(dice.pick(guests), { kind: "share", outingId: outing.id, inviteCode: outing.inviteCode }, dice),
     leave: (dice) => dice.pick(guests).call(api.leaveOuting, { params }),
     remove: (dice) => host.call(api.removeMember, { params: { ...params, userId: dice.pick(guests).id } }),
-    cancel: () => host.call(api.cancelOuting, { params }),
+    async cancel() {
+      const { event } = await host.call(api.cancelOuting, { params });
+      cancellation.late = (await world.now()) > Date.parse(event.startsAt) - 24 * 3_600_000;
+    },
     async terms(dice) {
       const members = (await bill()).split.slice(1).map(({ person }) => person);
       const body = dice.pick([
@@ -86,11 +91,10 @@ export function partyMoves(world, { outing, host, guests, manager, tables }) {
       if (order) await answerAtProvider(order, dice);
     },
     checkIn: () => manager.call(api.checkInByTap, { params }),
-    item: (dice) =>
-      manager.call(api.addItem, {
-        params,
-        body: { name: "Round", qty: 1 + dice.below(3), unitFen: dice.below(120_000) },
-      }),
+    async item(dice) {
+      const body = { name: "Round", qty: 1 + dice.below(3), unitFen: dice.below(120_000) };
+      items.push(await manager.call(api.addItem, { params, body }));
+    },
     edit: withItem((params, dice) =>
       manager.call(api.editItem, { params, body: { unitFen: dice.below(50_000), reason: "Typo" } }),
     ),
@@ -131,7 +135,7 @@ export function partyMoves(world, { outing, host, guests, manager, tables }) {
       charged.add(order);
     }
   }
-  return { play, payWhatIsOpen, bill, orders, charged };
+  return { host, outing, play, payWhatIsOpen, bill, orders, charged, items, cancellation };
 }
 
 const weighted = (weights) => Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name));

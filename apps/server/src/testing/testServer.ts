@@ -1,5 +1,6 @@
 import { afterAll, inject } from "vitest";
 import { startDemo } from "../cli/startDemo";
+import { clientOf } from "./client";
 import { createCrowd } from "./crowd";
 import { createDatabase } from "./postgres";
 import { connectSocket } from "./sockets";
@@ -39,7 +40,7 @@ export async function testServer(env = {}) {
     platform,
     databaseUrl,
     noticesOf,
-    crowd: (count) => createCrowd(platform, url, count),
+    crowd: (count) => createCrowd(platform, (token) => clientOf(url, token), count),
     connect: (who) => connectSocket(url, who),
   };
 }

@@ -17,15 +17,15 @@ const TIERS = [
 export type Actor = User & { call: Call; token: string };
 
 /** Sets things up on one server through its public API. */
-export async function createWorld(url: string) {
-  const call = clientOf(url);
+export async function createWorld(url: string, clientFor = (token?: string) => clientOf(url, token)) {
+  const call = clientFor();
   let people = 0;
   const freshPhone = () => `+86139${String(++people).padStart(8, "0")}`;
 
   async function signIn(phone: string): Promise<Actor> {
     const { demoCode } = await call(api.requestCode, { body: { phone } });
     const { accessToken, user } = await call(api.verifyCode, { body: { phone, code: demoCode } });
-    return { ...user, token: accessToken, call: clientOf(url, accessToken) };
+    return { ...user, token: accessToken, call: clientFor(accessToken) };
   }
   const admin = await signIn(ADMIN_PHONE);
 

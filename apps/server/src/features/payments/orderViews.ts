@@ -12,7 +12,7 @@ import type { PayLinkPayload } from "./protocol";
 import type { OrderRow } from "./schema";
 
 function payUrlOf({ platform }: Scope, row: OrderRow, event: ServedEvent, origin: string): string {
-  const { url, secret } = platform.config.gateway;
+  const { url, secret, onThisServer } = platform.config.gateway;
   const payload = JSON.stringify({
     providerRef: row.providerRef,
     amountFen: row.amountFen,
@@ -20,8 +20,7 @@ function payUrlOf({ platform }: Scope, row: OrderRow, event: ServedEvent, origin
     expiresAt: row.expiresAt.toISOString(),
     returnUrl: `${row.returnTo === "app" ? "nightlife://" : `${origin}/app/`}result/${row.id}`,
   } satisfies PayLinkPayload);
-  // The demo's gateway is this same server, which a phone reaches by another address than the server itself does.
-  const base = platform.config.demo ? origin + new URL(url).pathname : url;
+  const base = onThisServer ? origin + new URL(url).pathname : url;
   return `${base}/pay?${new URLSearchParams({ payload, ...signatureFor(secret, payload, row.providerRef, row.createdAt) })}`;
 }
 

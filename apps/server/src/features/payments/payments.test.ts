@@ -6,7 +6,7 @@ import { faultyLink } from "../../testing/faultyLink";
 import { expectBalancedBooks, party, refundedTo } from "../../testing/party";
 import { outcomeOf, testServer } from "../../testing/testServer";
 
-const world = await testServer();
+const world = await testServer({ LOG_LEVEL: "silent" });
 const { db, config } = world.platform;
 
 const passOn = (_path, deliver) => deliver();
@@ -137,7 +137,6 @@ test("a slow provider holds up nobody's request", async () => {
 test("a crash between the charge and our commit leaves nothing half done", async () => {
   const { order, reread, bookingState } = await checkout();
   const placed = await order();
-  world.platform.log.level = "silent";
   await sql`create trigger crash before insert on threads execute function refuse_rewrite()`.execute(db);
   await world.submit(placed);
   await sql`drop trigger crash on threads`.execute(db);

@@ -1,6 +1,4 @@
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql, type PostgresPool } from "kysely";
-import type pg from "pg";
-import type { ConnectionPool } from "./connection";
 import { openPostgres } from "./postgres";
 import type { Db, Tables } from "./tables";
 
@@ -10,17 +8,16 @@ export type DatabaseLocation = { url: string } | { folder: string | undefined };
 export type Database = {
   db: Db;
   /** Set on a PostgreSQL server, which several processes can share. */
-  driver?: pg.Pool;
+  url?: string;
 };
 
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {
-  const { pool, driver }: { pool: ConnectionPool; driver?: pg.Pool } =
-    "url" in location
-      ? openPostgres(location.url)
-      : { pool: await (await import("./embedded")).openEmbedded(location.folder) };
+  const url = "url" in location ? location.url : undefined;
+  const pool =
+    "url" in location ? openPostgres(location.url) : await (await import("./embedded")).openEmbedded(location.folder);
   // Kysely's pool type also describes cursors, which nothing here uses.
   const dialect = new PostgresDialect({ pool: pool as unknown as PostgresPool });
-  return { db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] }), driver };
+  return { db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] }), url };
 }
 
 /** Applies the SQL that has not run yet, in order of name, in one transaction under a lock. */

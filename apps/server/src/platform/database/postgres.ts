@@ -6,11 +6,15 @@ const MAX_PREPARED_STATEMENTS = 1000;
 
 for (const type of Object.values(NUMBER_TYPES)) pg.types.setTypeParser(type, Number);
 
-export function openPostgres(connectionString: string): { pool: ConnectionPool; driver: pg.Pool } {
-  const driver = new pg.Pool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 });
+export function createDriver(connectionString: string, max: number): pg.Pool {
+  const driver = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 10_000, idleTimeoutMillis: 60_000 });
   // A lost connection fails the query that was using it. Left unheard, it would also end the process.
   const ignore = () => undefined;
-  driver.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+  return driver.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+}
+
+export function openPostgres(connectionString: string): ConnectionPool {
+  const driver = createDriver(connectionString, POOL_SIZE);
 
   // Naming a statement has PostgreSQL plan it once for each connection.
   const names = new Map<string, string>();
@@ -19,7 +23,7 @@ export function openPostgres(connectionString: string): { pool: ConnectionPool; 
     return names.get(text);
   }
 
-  const pool: ConnectionPool = {
+  return {
     async connect() {
       const client = await driver.connect();
       return {
@@ -30,5 +34,4 @@ export function openPostgres(connectionString: string): { pool: ConnectionPool; 
     },
     end: () => driver.end(),
   };
-  return { pool, driver };
 }
