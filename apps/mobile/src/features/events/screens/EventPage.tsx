@@ -1,0 +1,37 @@
+import { api } from "@nightlife/contract";
+import { QueryFrame } from "../../../components/feedback";
+import { PageFrame } from "../../../components/ui";
+import { useRead, useServerNow } from "../../../hooks";
+import type { PageProps } from "../../../navigation";
+import { ClosedBanner } from "../components/ClosedBanner";
+import { EventActions } from "../components/EventActions";
+import { EventIntro } from "../components/EventIntro";
+import { LineUp } from "../components/LineUp";
+import { PriceList } from "../components/PriceList";
+import { sellsTickets, stageOfEvent } from "../services/events.service";
+
+export function EventPage({ eventId }: PageProps<"Event">) {
+  const query = useRead(api.getEvent, { params: { id: eventId } });
+  const now = useServerNow(5000);
+
+  return (
+    <QueryFrame query={query}>
+      {(event) => {
+        const stage = stageOfEvent(event, now);
+        const hasActions = stage === "upcoming" || (stage === "started" && event.tiers.length > 0);
+        return (
+          <PageFrame
+            gap="xl"
+            onRefresh={query.refetch}
+            actions={hasActions && <EventActions event={event} started={stage === "started"} />}
+          >
+            <ClosedBanner stage={stage} />
+            <EventIntro event={event} />
+            <LineUp performers={event.performers} />
+            {(sellsTickets(stage) || stage === "draft") && <PriceList event={event} />}
+          </PageFrame>
+        );
+      }}
+    </QueryFrame>
+  );
+}

@@ -1,0 +1,48 @@
+import { api, doorCode } from "@nightlife/contract";
+import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
+import { Banner, Placard } from "../../../components/feedback";
+import { Button, FormField, PageFrame } from "../../../components/ui";
+import { useMe, useSchemaForm, useWrite } from "../../../hooks";
+import { haptics } from "../../../services";
+import { VerdictPanel } from "../components/VerdictPanel";
+
+export function DoorPage() {
+  const { t } = useTranslation("tickets");
+  const isStaff = useMe().role !== "user";
+  const form = useSchemaForm(doorCode, { code: "" });
+  const admit = useWrite(api.admitTicket, {
+    onSuccess: ({ outcome }) => (outcome === "admitted" ? haptics.success() : haptics.refusal()),
+  });
+
+  const checkTyped = form.submit(async (body) => {
+    const { outcome } = await admit.mutateAsync({ body });
+    // An unknown code is most likely mistyped, so it stays to be corrected.
+    if (outcome !== "unknown") form.reset();
+  });
+
+  if (!isStaff)
+    return (
+      <PageFrame>
+        <Placard icon={Lock} title={t("door.staffOnly")} />
+      </PageFrame>
+    );
+
+  return (
+    <PageFrame actions={<Button needsNetwork label={t("door.check")} busy={admit.isPending} onPress={checkTyped} />}>
+      {admit.data && <VerdictPanel verdict={admit.data} />}
+      <Banner tone="danger" title={t("door.notChecked")} message={admit.error?.message} />
+      <FormField
+        form={form}
+        name="code"
+        label={t("door.code")}
+        hint={t("door.ready")}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={checkTyped}
+      />
+    </PageFrame>
+  );
+}
