@@ -1,0 +1,6 @@
+export const migrations = {
+  "1400-discovery": `
+    create index listed_by_event on outings (event_id, id) where visibility = 'public' and phase = 'open';
+    create index listed_by_initiator on outings (initiator_id) where visibility = 'public' and phase = 'open';
+  `,
+};
