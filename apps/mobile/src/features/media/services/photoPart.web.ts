@@ -1,0 +1,1 @@
+export const photoPart = async (uri: string) => (await fetch(uri)).blob();

@@ -1,0 +1,41 @@
+import { mediaLimits } from "@nightlife/contract";
+import type { FastifyRequest } from "fastify";
+import { sql } from "kysely";
+import { refuse } from "../../platform/refusal";
+import type { Scope } from "../../platform/scope";
+import type { Viewer } from "../../platform/viewer";
+import { storeImage } from "./store";
+
+async function requireAllowance({ db }: Scope, userId: string) {
+  const { count, minutes } = mediaLimits.uploads;
+  const recent = db
+    .selectFrom("images")
+    .select("url")
+    .where("ownerId", "=", userId)
+    .where("uploadedAt", ">", sql<Date>`now() - make_interval(mins => ${minutes})`);
+  if (
+    await recent
+      .offset(count - 1)
+      .limit(1)
+      .executeTakeFirst()
+  )
+    refuse("rate_limited");
+}
+
+async function readFile(request: FastifyRequest): Promise<Buffer> {
+  const { megabytes } = mediaLimits;
+  try {
+    const part = await request.file({ limits: { fileSize: megabytes * 2 ** 20, files: 1, parts: 10 } });
+    if (part?.fieldname === "file") return await part.toBuffer();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
+      refuse("image_too_large", { megabytes }, "file");
+  }
+  return refuse("image_missing", {}, "file");
+}
+
+export async function receiveUpload(scope: Scope, viewer: Viewer, request: FastifyRequest) {
+  // Operations uploads a season's posters in one sitting.
+  if (viewer.role !== "admin") await requireAllowance(scope, viewer.id);
+  return storeImage(scope.platform, viewer.id, await readFile(request));
+}
