@@ -3,6 +3,8 @@ import { QueryFrame } from "../../../components/feedback";
 import { PageFrame } from "../../../components/ui";
 import { useRead, useServerNow } from "../../../hooks";
 import type { PageProps } from "../../../navigation";
+import { refresh } from "../../../services";
+import { PublicOutings } from "../../discovery/components/PublicOutings";
 import { ClosedBanner } from "../components/ClosedBanner";
 import { EventActions } from "../components/EventActions";
 import { EventIntro } from "../components/EventIntro";
@@ -22,13 +24,14 @@ export function EventPage({ eventId }: PageProps<"Event">) {
         return (
           <PageFrame
             gap="xl"
-            onRefresh={query.refetch}
+            onRefresh={() => Promise.all([query.refetch(), refresh(api.listOutings, { query: { eventId } })])}
             actions={hasActions && <EventActions event={event} started={stage === "started"} />}
           >
             <ClosedBanner stage={stage} />
             <EventIntro event={event} />
             <LineUp performers={event.performers} />
             {(sellsTickets(stage) || stage === "draft") && <PriceList event={event} />}
+            {stage === "upcoming" && <PublicOutings eventId={eventId} />}
           </PageFrame>
         );
       }}
