@@ -1,9 +1,8 @@
-import { limits } from "@nightlife/contract";
+import { limits, type EventStatus } from "@nightlife/contract";
 import { sql } from "kysely";
 import { refuse } from "../../platform/refusal";
 import type { Scope, Work } from "../../platform/scope";
 import { deadlineSweep, SWEEP_BATCH } from "../../platform/sweeps";
-import { pinAccount } from "../accounts/users";
 import { failOrder } from "../payments/outcomes";
 import type { OrderRow } from "../payments/schema";
 import type { Offer } from "../payments/sellers";
@@ -11,27 +10,34 @@ import { refuseShortage, requireTicketsOnSale } from "./sale";
 
 export type Unseated = { tierId: string; qty: number };
 
-/** An unseated tier that is on sale, as one buyer sees it: their own hold counts as left. */
+type TierOnOffer = {
+  eventId: string;
+  name: string;
+  priceFen: number;
+  seated: boolean;
+  status: EventStatus;
+  endsAt: Date;
+  left: number;
+  heldUntil: Date | null;
+};
+
+/**
+ * An unseated tier that is on sale, as one buyer sees it: their own hold counts as left.
+ * Holds are only added up when the exact figure could matter.
+ */
 async function loadTier({ db, now }: Scope, buyerId: string, tierId: string) {
-  const liveHolds = sql`from quota_holds where tier_id = tier.id and held_until > ${now}`;
-  const tier = await db
-    .selectFrom("ticketTiers as tier")
-    .innerJoin("events", "events.id", "tier.eventId")
-    .leftJoin("tierStock", "tierStock.tierId", "tier.id")
-    .select(["tier.eventId", "tier.name", "tier.priceFen", "tier.seated", "events.status", "events.endsAt"])
-    // Holds are only added up when the exact figure could matter.
-    .select(
-      sql<number>`case when quota - taken >= ${limits.seatsPerHold} then quota - taken
-        else quota - sold - (select coalesce(sum(qty), 0) ${liveHolds} and user_id <> ${buyerId}) end`.as("left"),
-    )
-    .select(
-      sql<Date | null>`(select held_until ${liveHolds} and user_id = ${buyerId} and event_id = events.id)`.as(
-        "heldUntil",
-      ),
-    )
-    .where("tier.id", "=", tierId)
-    .executeTakeFirst();
-  if (!tier) refuse("not_found");
+  const { rows } = await sql<TierOnOffer>`
+    select tier.event_id, tier.name, price_fen, seated, events.status, events.ends_at, mine.held_until,
+      case when quota - taken >= ${limits.seatsPerHold} then quota - taken
+        else quota - sold - (select coalesce(sum(qty), 0) from quota_holds
+          where tier_id = tier.id and held_until > ${now} and user_id <> ${buyerId}) end as "left"
+    from ticket_tiers tier
+    join events on events.id = tier.event_id
+    left join tier_stock on tier_stock.tier_id = tier.id
+    left join quota_holds mine on mine.user_id = ${buyerId} and mine.event_id = events.id
+      and mine.tier_id = tier.id and mine.held_until > ${now}
+    where tier.id = ${tierId}`.execute(db);
+  const tier = rows[0] ?? refuse("not_found");
   requireTicketsOnSale(tier, now);
   return tier.seated ? refuse("tier_needs_seats", { tier: tier.name }) : tier;
 }
@@ -76,22 +82,24 @@ async function takeStock(work: Work, buyerId: string, wanted: Unseated): Promise
   refuseShortage(name, Math.min(left, wanted.qty - 1));
 }
 
+async function replaceHold(work: Work, { userId, eventId }: OrderRow): Promise<void> {
+  const mine = work.db.deleteFrom("quotaHolds").where("userId", "=", userId).where("eventId", "=", eventId);
+  const replaced = await mine.returningAll().executeTakeFirst();
+  if (!replaced) return;
+  const earlier = work.db.selectFrom("orders").selectAll().where("id", "=", replaced.orderId).forNoKeyUpdate();
+  await failOrder(work, await earlier.executeTakeFirstOrThrow(), "cancelled");
+  await returnStock(work, replaced);
+}
+
 /** Holds the order's tickets, in place of whatever the buyer's last order for the event held. */
 export async function reserveQuota(work: Work, order: OrderRow, wanted: Unseated): Promise<void> {
-  const { db } = work;
   const { id: orderId, userId, eventId, expiresAt: heldUntil } = order;
-  await pinAccount(work, userId);
-  const mine = db.deleteFrom("quotaHolds").where("userId", "=", userId).where("eventId", "=", eventId);
-  const replaced = await mine.returningAll().executeTakeFirst();
-  if (replaced) {
-    const earlier = db.selectFrom("orders").selectAll().where("id", "=", replaced.orderId).forNoKeyUpdate();
-    await failOrder(work, await earlier.executeTakeFirstOrThrow(), "cancelled");
-    await returnStock(work, replaced);
-  }
-  await db
+  const hold = work.db
     .insertInto("quotaHolds")
     .values({ ...wanted, userId, eventId, orderId, heldUntil })
-    .execute();
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("orderId");
+  while (!(await hold.executeTakeFirst())) await replaceHold(work, order);
   await takeStock(work, userId, wanted);
 }
 

@@ -49,6 +49,12 @@ describe("unseated tickets", () => {
     expect(await outcomeOf(order(ben, some(event, 2)))).toBe("ok");
   });
 
+  test("one buyer's simultaneous orders leave one hold", async () => {
+    const event = await eventWith({ quota: 3 });
+    await Promise.all([1, 2, 3, 4].map(() => order(ana, some(event, 2))));
+    await expect(order(ben, some(event, 2))).rejects.toThrow("only 1 left");
+  });
+
   test("late money gets the place if it is still there, and is refunded if not", async () => {
     const event = await eventWith({ quota: 1 });
     const anas = await order(ana, some(event));
