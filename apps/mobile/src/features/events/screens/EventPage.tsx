@@ -1,9 +1,11 @@
 import { api } from "@nightlife/contract";
+import { useEffect } from "react";
 import { QueryFrame } from "../../../components/feedback";
 import { PageFrame } from "../../../components/ui";
 import { useRead, useServerNow } from "../../../hooks";
 import type { PageProps } from "../../../navigation";
 import { refresh } from "../../../services";
+import { prefetchMap } from "../../booking/services/prefetchMap";
 import { PublicOutings } from "../../discovery/components/PublicOutings";
 import { ClosedBanner } from "../components/ClosedBanner";
 import { EventActions } from "../components/EventActions";
@@ -15,6 +17,12 @@ import { sellsTickets, stageOfEvent } from "../services/events.service";
 export function EventPage({ eventId }: PageProps<"Event">) {
   const query = useRead(api.getEvent, { params: { id: eventId } });
   const now = useServerNow(5000);
+
+  const { status, tableCount = 0, tiers = [] } = query.data ?? {};
+  const hasMap = status === "onSale" && (tableCount > 0 || tiers.some(({ seated }) => seated));
+  useEffect(() => {
+    if (hasMap) prefetchMap(eventId);
+  }, [hasMap, eventId]);
 
   return (
     <QueryFrame query={query}>
