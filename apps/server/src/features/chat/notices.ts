@@ -1,11 +1,14 @@
 import { noticeText, type Destination, type Notice, type NoticeKey, type WordingValues } from "@nightlife/contract";
-import { sql } from "kysely";
-import { newId } from "../../platform/ids";
-import { emit, userRoom } from "../../platform/realtime";
 import type { Work } from "../../platform/scope";
+import { appendMessage } from "./delivery";
 import { ownThread } from "./threads";
 
-/** Says something in a thread, as the product. */
+export const noticeContent = (notice: Notice & { key: NoticeKey }) => ({
+  text: noticeText(notice, "en") ?? notice.key,
+  notice: JSON.stringify(notice),
+});
+
+/** Says something in a thread, as the product. It sends no push notification. */
 export async function postNotice(
   work: Work,
   threadId: string,
@@ -13,34 +16,11 @@ export async function postNotice(
   values: WordingValues = {},
   opens?: Destination,
 ) {
-  const notice: Notice = { key, values, opens };
-  const message = {
-    id: newId(),
-    threadId,
-    senderId: null,
-    text: noticeText(notice, "en") ?? key,
-    clientId: null,
-    sentAt: work.now,
-  };
-  const { seq, memberIds } = await work.db
-    .with("thread", (db) =>
-      db
-        .updateTable("threads")
-        .set((eb) => ({ lastSeq: eb("lastSeq", "+", 1), lastAt: work.now }))
-        .where("id", "=", threadId)
-        .returning("lastSeq"),
-    )
-    .insertInto("messages")
-    .values((eb) => ({ ...message, notice: JSON.stringify(notice), seq: eb.selectFrom("thread").select("lastSeq") }))
-    .returning([
-      "seq",
-      sql<string[]>`array(select user_id from thread_members where thread_id = ${threadId})`.as("memberIds"),
-    ])
-    .executeTakeFirstOrThrow();
-  emit(work, memberIds.map(userRoom), "message:new", { ...message, seq, notice, sender: null });
+  await appendMessage(work, { threadId, ...noticeContent({ key, values, opens }) }, { push: false });
 }
 
-/** Tells one person something, among their own notices. */
+/** Tells one person something, among their own notices and on their phone. */
 export async function notify(work: Work, userId: string, key: NoticeKey, values: WordingValues, opens: Destination) {
-  await postNotice(work, await ownThread(work, "system", userId), key, values, opens);
+  const threadId = await ownThread(work, "system", userId);
+  await appendMessage(work, { threadId, ...noticeContent({ key, values, opens }) }, { push: true });
 }

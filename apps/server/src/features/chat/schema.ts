@@ -1,4 +1,4 @@
-import type { Notice, ThreadKind } from "@nightlife/contract";
+import type { Notice, TableRequestKind, ThreadKind } from "@nightlife/contract";
 import type { Generated } from "kysely";
 import type { Json } from "../../platform/database/tables";
 
@@ -12,6 +12,8 @@ declare module "../../platform/database/tables" {
       ownerId: string | null;
       lastSeq: Generated<number>;
       lastAt: Date;
+      /** Who last typed something, as opposed to a notice or a request. */
+      lastWriterId: string | null;
     };
     /** A member reads the messages after `afterSeq`. */
     threadMembers: { threadId: string; userId: string; afterSeq: number; readSeq: number };
@@ -22,6 +24,10 @@ declare module "../../platform/database/tables" {
       senderId: string | null;
       text: string;
       notice: Json<Notice | null>;
+      imageUrl: string | null;
+      request: TableRequestKind | null;
+      doneAt: Date | null;
+      removed: Generated<boolean>;
       clientId: string | null;
       sentAt: Date;
     };
@@ -37,6 +43,7 @@ export const migrations = {
       owner_id uuid references users,
       last_seq integer not null default 0,
       last_at timestamptz not null,
+      last_writer_id uuid,
       unique (outing_id, kind),
       unique (owner_id, kind)
     );
@@ -57,9 +64,18 @@ export const migrations = {
       sender_id uuid references users,
       text text not null,
       notice jsonb,
+      image_url text,
+      request text,
+      done_at timestamptz,
+      removed boolean not null default false,
       client_id text,
       sent_at timestamptz not null,
       primary key (thread_id, seq)
     );
+    -- Partial, so that a notice costs the checkout one index entry.
+    create unique index on messages (sender_id, thread_id, client_id) where client_id is not null;
+    create unique index on messages (id) where sender_id is not null;
+    create index on messages (sender_id, sent_at) where sender_id is not null;
+    create index on messages (thread_id) where request is not null and done_at is null;
   `,
 };

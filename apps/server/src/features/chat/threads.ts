@@ -1,7 +1,9 @@
 import type { ThreadKind } from "@nightlife/contract";
 import { sql } from "kysely";
 import { newId } from "../../platform/ids";
-import type { Work } from "../../platform/scope";
+import { emit, userRoom } from "../../platform/realtime";
+import { refuse } from "../../platform/refusal";
+import type { Scope, Work } from "../../platform/scope";
 
 /** Opens an outing's own thread, or its thread with the manager, with one member. */
 export async function openThread({ db, now }: Work, kind: "outing" | "manager", outingId: string, userId: string) {
@@ -42,6 +44,27 @@ export async function addToThread({ db }: Work, threadId: string, userId: string
     .execute();
 }
 
-export async function removeFromThread({ db }: Work, threadId: string, userId: string): Promise<void> {
-  await db.deleteFrom("threadMembers").where("threadId", "=", threadId).where("userId", "=", userId).execute();
+export async function removeFromThread(work: Work, threadId: string, userId: string): Promise<void> {
+  await work.db.deleteFrom("threadMembers").where("threadId", "=", threadId).where("userId", "=", userId).execute();
+  emit(work, [userRoom(userId)], "thread:left", { threadId });
+}
+
+/** Someone's threads, with their own place in each. */
+export const threadsOf = ({ db }: Scope, userId: string) =>
+  db
+    .selectFrom("threadMembers as mine")
+    .innerJoin("threads", "threads.id", "mine.threadId")
+    .select(["threads.id", "threads.kind", "threads.outingId", "threads.lastSeq", "threads.lastAt"])
+    .select(["mine.afterSeq", "mine.readSeq"])
+    .where("mine.userId", "=", userId);
+
+/** To anyone but its members, a thread doesn't exist. */
+export async function requireThread(scope: Scope, userId: string, threadId: string) {
+  return (await threadsOf(scope, userId).where("threads.id", "=", threadId).executeTakeFirst()) ?? refuse("not_found");
+}
+
+/** As `requireThread`, and makes writers take turns. */
+export async function lockThread(work: Work, userId: string, threadId: string) {
+  const thread = threadsOf(work, userId).where("threads.id", "=", threadId).forNoKeyUpdate("threads");
+  return (await thread.executeTakeFirst()) ?? refuse("not_found");
 }
