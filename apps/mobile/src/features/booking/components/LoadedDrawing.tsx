@@ -1,0 +1,1 @@
+export { PlanDrawing as LoadedDrawing } from "./PlanDrawing";

@@ -1,0 +1,40 @@
+import { Canvas, Group, Picture } from "@shopify/react-native-skia";
+import { memo, useMemo } from "react";
+import { StyleSheet } from "react-native";
+import { useDerivedValue, type SharedValue } from "react-native-reanimated";
+import type { Palette } from "../../../constants/tokens";
+import { useColors } from "../../../hooks";
+import type { Camera } from "../services/camera";
+import { sameBatch, type Mark } from "../services/marks";
+import { paintFloor, paintMarks } from "../services/paintPlan";
+import type { Plan } from "../services/plan";
+
+type BatchProps = { marks: Mark[]; colors: Palette };
+
+const Batch = memo(
+  function Batch({ marks, colors }: BatchProps) {
+    return <Picture picture={paintMarks(marks, colors)} />;
+  },
+  (before, after) => before.colors === after.colors && sameBatch(before, after),
+);
+
+export type PlanDrawingProps = { plan: Plan; batches: Mark[][]; camera: SharedValue<Camera> };
+
+export function PlanDrawing({ plan, batches, camera }: PlanDrawingProps) {
+  const colors = useColors();
+  const floor = useMemo(() => paintFloor(plan, colors), [plan, colors]);
+  const transform = useDerivedValue(() => {
+    const { x, y, scale } = camera.get();
+    return [{ translateX: x }, { translateY: y }, { scale }];
+  });
+  return (
+    <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+      <Group transform={transform}>
+        <Picture picture={floor} />
+        {batches.map((marks, index) => (
+          <Batch key={index} marks={marks} colors={colors} />
+        ))}
+      </Group>
+    </Canvas>
+  );
+}

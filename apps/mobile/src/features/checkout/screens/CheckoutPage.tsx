@@ -1,0 +1,18 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import { useTranslation } from "react-i18next";
+import { Placard } from "../../../components/feedback";
+import { PageFrame } from "../../../components/ui";
+import { go } from "../../../navigation";
+import { CheckoutFlow } from "../components/CheckoutFlow";
+import { purchaseOf, type CheckoutProps } from "../services/purchases";
+
+export function CheckoutPage({ couponId, ...params }: CheckoutProps) {
+  const { t } = useTranslation("checkout");
+  const purchase = purchaseOf(params);
+  if (purchase) return <CheckoutFlow purchase={purchase} couponId={couponId} />;
+  return (
+    <PageFrame>
+      <Placard icon={SearchX} title={t("badLink")} action={{ label: t("browse"), onPress: () => go.to("Events") }} />
+    </PageFrame>
+  );
+}
