@@ -6,6 +6,7 @@ import { deadlineSweep, SWEEP_BATCH } from "../../platform/sweeps";
 import { nicknamesOf } from "../accounts/people";
 import { pinAccount } from "../accounts/users";
 import { addToThread } from "../chat/threads";
+import { isBlockedBetween } from "../moderation/blocks";
 import type { Seller } from "../payments/sellers";
 import { isOver, requireBeforeEvent, requireSight } from "./access";
 import { announceOuting, tellParty } from "./announcements";
@@ -21,7 +22,8 @@ async function requireWelcome(scope: Scope, outing: OutingRecord, userId: string
     .select("userId")
     .where("outingId", "=", outing.id)
     .where("userId", "=", userId);
-  if (await ban.executeTakeFirst()) refuse("cannot_join");
+  if ((await ban.executeTakeFirst()) || (await isBlockedBetween(scope, outing.initiatorId, userId)))
+    refuse("cannot_join");
 }
 
 /** Whether this person could take a place now, leaving aside the share. */
