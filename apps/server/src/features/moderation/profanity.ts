@@ -13,7 +13,11 @@ const SPELLED_OUT = new RegExp(`(?<![a-z'’])(?:[a-z]${GAP.source}){2,}[a-z](?!
 const ALLOWED = new RegExp(CHINESE_ALLOWED.join("|"), "g");
 
 function findEnglish(plain: string) {
-  const closedUp = plain.replace(SPELLED_OUT, (run) => run.replace(GAP, ""));
+  const closedUp = plain.replace(SPELLED_OUT, (run) => {
+    const letters = run.replace(GAP, "");
+    // The first letter may be a word of its own: "a s h i t night".
+    return `${letters} ${letters.slice(1)}`;
+  });
   const [match] = english.getAllMatches(closedUp, true);
   return match && closedUp.slice(match.startIndex, match.endIndex + 1);
 }
