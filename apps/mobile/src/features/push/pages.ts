@@ -1,3 +1,4 @@
 import { defineFeature } from "../../navigation/defineFeature";
+import { PushHost } from "./components/PushHost";
 
-export const pushFeature = defineFeature({});
+export const pushFeature = defineFeature({ whileSignedIn: PushHost });

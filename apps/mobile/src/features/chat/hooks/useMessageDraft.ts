@@ -1,0 +1,3 @@
+import { useDraft } from "../../../hooks";
+
+export const useMessageDraft = (threadId: string) => useDraft(`message:${threadId}`, "");

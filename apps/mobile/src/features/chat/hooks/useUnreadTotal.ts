@@ -1,0 +1,4 @@
+import { api } from "@nightlife/contract";
+import { useRead } from "../../../hooks/useRead";
+
+export const useUnreadTotal = () => useRead(api.countUnread).data?.total ?? 0;
