@@ -52,6 +52,7 @@ export const chatWords = defineWords({
     view: "View",
     options: "Message options",
     copy: "Copy text",
+    report: "Report or block",
     olderFailed: "Earlier messages didn't load. Try again",
     toLatest: "Go to the latest message",
     replies: {
@@ -111,6 +112,7 @@ export const chatWords = defineWords({
     view: "查看",
     options: "消息选项",
     copy: "复制文字",
+    report: "举报或屏蔽",
     olderFailed: "更早的消息加载失败，点此重试",
     toLatest: "回到最新消息",
     replies: {

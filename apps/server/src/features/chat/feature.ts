@@ -5,9 +5,10 @@ import { onSocket } from "../../platform/realtime";
 import { transact } from "../../platform/scope";
 import { provide } from "../../platform/slots";
 import { accountClosing } from "../accounts/users";
+import { reportables } from "../moderation/reports";
 import { pushMessage } from "./pushing";
 import { countUnread, listMessages, markRead } from "./reading";
-import { forgetMessages } from "./removal";
+import { forgetMessages, reportableMessages } from "./removal";
 import { migrations } from "./schema";
 import { announceTyping, sendMessage } from "./sending";
 import { ownThread, requireThread } from "./threads";
@@ -37,5 +38,5 @@ export const chat: Feature = {
     ),
   ],
   sweeps: [pushMessage],
-  provides: [provide(accountClosing, forgetMessages)],
+  provides: [provide(accountClosing, forgetMessages), provide(reportables, reportableMessages)],
 };

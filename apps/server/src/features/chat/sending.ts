@@ -6,6 +6,7 @@ import { refuse } from "../../platform/refusal";
 import type { Scope, Work } from "../../platform/scope";
 import { send, signal } from "../../platform/slots";
 import type { Viewer } from "../../platform/viewer";
+import { requireOwnImages } from "../media/store";
 import { appendMessage, listenersOf, roomsOf } from "./delivery";
 import { lockThread } from "./threads";
 import { senderOf, toMessage } from "./views";
@@ -41,7 +42,7 @@ export async function sendMessage(work: Work, senderId: string, draft: z.output<
 
   await requireAllowance(work, senderId);
   if (request) await send(work, tableRequested, { kind: thread.kind, outingId: thread.outingId, userId: senderId });
-  else if (draft.imageUrl) refuse("not_found", {}, "imageUrl");
+  else if (draft.imageUrl) await requireOwnImages(work, senderId, [draft.imageUrl], "imageUrl");
 
   const content = request
     ? { request, text: tableRequestWording[request].en }

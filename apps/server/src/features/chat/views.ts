@@ -10,7 +10,7 @@ export type ServedMessage = z.output<typeof message>;
 
 /** One way only: whoever is blocked still reads the blocker, and so learns nothing. */
 export const hasBlocked = (readerId: unknown, senderId: unknown) =>
-  sql<boolean>`(false and ${readerId}::uuid = ${senderId}::uuid)`;
+  sql<boolean>`exists (select from blocks where blocker_id = ${readerId} and blocked_id = ${senderId})`;
 
 export const isBlockedFor = (readerId: string) => hasBlocked(readerId, sql.ref("messages.senderId"));
 

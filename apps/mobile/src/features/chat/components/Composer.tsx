@@ -5,7 +5,6 @@ import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
-import { toast } from "../../../components/feedback";
 import { Column, Field, IconButton, Row } from "../../../components/ui";
 import { sizes, space } from "../../../constants/tokens";
 import { pickPhotos } from "../../media/services/photos.service";
@@ -34,11 +33,7 @@ export function Composer({ threadId, hasSavedReplies }: ComposerProps) {
   }
 
   async function sendPhotos() {
-    try {
-      for (const photo of await pickPhotos(limits.postImages)) queueMessage(threadId, { photo });
-    } catch (error) {
-      toast.failure(error);
-    }
+    for (const photo of await pickPhotos(limits.postImages)) queueMessage(threadId, { photo });
   }
 
   return (

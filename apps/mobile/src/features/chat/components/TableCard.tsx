@@ -40,7 +40,12 @@ export function TableCard({ thread, table }: TableCardProps) {
         </Column>
         {ended && <Badge label={t(`ended.${ended}`)} />}
         {isGuest && !ended && (
-          <IconButton icon={QrCodeIcon} variant="tinted" label={t("pass")} onPress={() => go.to("Pass", { outingId })} />
+          <IconButton
+            icon={QrCodeIcon}
+            variant="tinted"
+            label={t("pass")}
+            onPress={() => go.to("Pass", { outingId })}
+          />
         )}
         {state !== "cancelled" && (
           <IconButton

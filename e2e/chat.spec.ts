@@ -1,0 +1,129 @@
+import type { Page, WebSocketRoute } from "@playwright/test";
+import sharp from "sharp";
+import { connectSocket } from "../apps/server/src/testing/sockets";
+import { api, expect, screenshot, test } from "./support";
+
+/** Carries a page's socket, so that the test can cut it or lose one announcement. */
+async function tapLine(page: Page) {
+  const line = { up: true, lose: "", open: [] as WebSocketRoute[] };
+  await page.routeWebSocket(/socket\.io/, (client) => {
+    if (!line.up) return client.close();
+    const server = client.connectToServer();
+    server.onMessage((frame) => (line.lose && String(frame).includes(line.lose) ? undefined : client.send(frame)));
+    line.open.push(client, server);
+  });
+  const cut = () => {
+    line.up = false;
+    return Promise.all(line.open.splice(0).map((end) => end.close()));
+  };
+  return Object.assign(line, { cut });
+}
+
+const said = (page: Page) => page.getByTestId("said").filter({ visible: true });
+const composer = (page: Page) => page.getByRole("textbox", { name: "Message" });
+const press = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true }).click();
+
+/** By position: a recycling list keeps no order in the DOM. */
+const transcript = (page: Page) =>
+  said(page).evaluateAll((bubbles) =>
+    bubbles
+      .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((bubble) => bubble.textContent),
+  );
+
+async function write(page: Page, text: string) {
+  await composer(page).fill(text);
+  await press(page, "Send");
+}
+
+test("a guest and their manager talk through a dropped connection", async ({ world, openApp }) => {
+  const event = await world.event();
+  const mia = await world.manager(event.venueId, "Mia");
+  const ana = await world.person("Ana");
+  await world.lockTable(ana, event.tables[0]);
+
+  const [guest, manager] = await Promise.all([openApp(ana, "../health"), openApp(mia, "messages")]);
+  const line = await tapLine(guest);
+  await guest.goto("messages");
+  await expect(guest.getByText("Mia · Table A1")).toBeVisible();
+  await screenshot(guest, "inbox");
+  await press(guest, /Mia · Table A1/);
+  await expect(guest.getByText(/1 person · Min. spend ¥3,000/)).toBeVisible();
+  await expect(said(guest)).toHaveText([/^Hi Ana, I'm Mia/]);
+
+  await press(guest, "More ice");
+  await expect(guest.getByText(/· Sent$/)).toBeVisible();
+  await expect(manager.getByText("Waiting")).toBeVisible();
+  await screenshot(manager, "inbox-staff", { width: 360, colorScheme: "dark" });
+  await press(manager, /Table A1 · Ana/);
+  await expect(guest.getByText(/· Read$/)).toBeVisible();
+  await composer(manager).fill("One mo");
+  await expect(guest.getByText("Mia is typing…")).toBeVisible();
+  await screenshot(manager, "thread-staff", { width: 360, colorScheme: "dark" });
+
+  await line.cut();
+  await write(guest, "We are at the door");
+  await expect(guest.getByText(/^Not sent\. It goes/)).toBeVisible();
+  await screenshot(guest, "thread-unsent", { width: 360 });
+  await write(manager, "One moment");
+  await press(manager, "Mark done: More ice");
+  await press(manager, "Saved replies");
+  await expect(manager.getByText("Coming right over.")).toBeVisible();
+  await screenshot(manager, "saved-replies");
+  await press(manager, "Coming right over.");
+  await expect(manager.getByText(/· Sent$/)).toHaveCount(2);
+
+  line.up = true;
+  const conversation = ["More ice", "One moment", "Coming right over.", "We are at the door"];
+  for (const page of [guest, manager])
+    await expect.poll(async () => (await transcript(page)).slice(1), { timeout: 15_000 }).toEqual(conversation);
+  await expect(guest.getByText("Done", { exact: true })).toBeVisible();
+
+  line.lose = "Lost on the way";
+  await write(manager, "Lost on the way");
+  await write(manager, "Shows the gap");
+  await expect.poll(async () => (await transcript(guest)).slice(-2)).toEqual(["Lost on the way", "Shows the gap"]);
+
+  const picture = sharp({ create: { width: 600, height: 400, channels: 3, background: "#7c3aed" } });
+  const [chooser] = await Promise.all([guest.waitForEvent("filechooser"), press(guest, "Send a photo")]);
+  await chooser.setFiles({ name: "door.png", mimeType: "image/png", buffer: await picture.png().toBuffer() });
+  await expect(manager.locator('img[alt="Photo"][src*="/media/"]')).toBeInViewport();
+  await screenshot(guest, "thread");
+
+  await line.cut();
+  await write(guest, "Written before a restart");
+  await composer(guest).fill("Half a thought");
+  line.up = true;
+  await guest.reload();
+  await expect(composer(guest)).toHaveValue("Half a thought");
+  await expect(said(manager).filter({ hasText: "Written before a restart" })).toHaveCount(1);
+});
+
+test("a long thread pages back with few rows mounted, and an empty one catches up", async ({ world, openApp }) => {
+  const ana = await world.person("Ana");
+  const page = await openApp(ana, "../health");
+  const line = await tapLine(page);
+  await page.goto("messages");
+  await press(page, "Contact support");
+  await expect(page.getByText("How can we help?")).toBeVisible();
+  await screenshot(page, "support");
+  await expect.poll(() => line.open.length).toBeGreaterThan(0);
+  await line.cut();
+
+  const { threadId } = await ana.call(api.openSupportThread);
+  const otherPhone = await connectSocket(world.url, ana);
+  for (let number = 1; number <= 110; number++)
+    await otherPhone.emit("message:send", { threadId, text: `Line ${number}`, clientId: String(number) });
+  otherPhone.socket.close();
+  line.up = true;
+  await expect(page.getByText("Line 110", { exact: true })).toBeInViewport({ timeout: 15_000 });
+
+  await page.mouse.move(150, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(page.getByText("Line 1", { exact: true })).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  expect(await said(page).count()).toBeLessThan(60);
+  await press(page, "Go to the latest message");
+  await expect(page.getByText("Line 110", { exact: true })).toBeInViewport();
+});
