@@ -6,6 +6,7 @@ import { scopeOf, transact } from "../../platform/scope";
 import { outcomeOf, testServer } from "../../testing/testServer";
 import { listReports, removeReported } from "../moderation/reports";
 import { storeImage } from "../media/store";
+import { appendMessage } from "./delivery";
 import { SEND_LIMIT } from "./sending";
 import { listSupportThreads, readSupportThread, replyAsSupport } from "./support";
 
@@ -133,9 +134,14 @@ test("empty, overlong and too-frequent messages are refused, as is someone else'
   expect((await ben.say(threadId, "", { imageUrl })).error.code).toBe("image_not_yours");
   expect(await ana.say(threadId, "", { imageUrl })).toMatchObject({ imageUrl });
 
-  const flood = await Promise.all(Array.from({ length: SEND_LIMIT.messages }, () => ana.say(threadId, "hey")));
-  expect(flood.filter(({ error }) => error).map(({ error }) => error.code)).toEqual(["rate_limited"]);
-  await world.advance(SEND_LIMIT.seconds);
+  // Dated ahead, so that they are still recent however slowly the test runs.
+  const now = new Date((await world.now()) + 600_000);
+  await transact(world.platform, async (work) => {
+    for (let sent = 0; sent < SEND_LIMIT.messages; sent++)
+      await appendMessage({ ...work, now }, { threadId, senderId: ana.id, text: "hey" }, { push: false });
+  });
+  expect((await ana.say(threadId, "one more")).error.code).toBe("rate_limited");
+  await world.advance(600 + SEND_LIMIT.seconds);
   expect((await ana.say(threadId, "sorry")).text).toBe("sorry");
 });
 

@@ -12,6 +12,7 @@ const world = await testServer();
 let received = [];
 const gateway = Fastify();
 acceptOnlySigned(gateway, world.platform.config.gateway.secret);
+gateway.post("/codes", async () => ({}));
 gateway.post("/push", async ({ body }) => {
   received.push(...body.notifications);
   return { invalidTokens: ["uninstalled"] };
