@@ -4,6 +4,7 @@ import { idCursor, toPage, type PageQuery } from "../../platform/paging";
 import type { Scope } from "../../platform/scope";
 import { onSaleAt } from "../catalogue/listed";
 import { hasWords, inCity } from "../catalogue/search";
+import { notBlocked } from "../moderation/blocks";
 import { selectOutings, toSummaries } from "../outings/summaries";
 
 const searchable = sql`concat_ws(' ', outings.title, outings.note, hosts.nickname, events.title, venues.name)`;
@@ -25,7 +26,8 @@ export async function listPublicOutings(scope: Scope, viewerId: string, asked: O
   let query = selectOutings(scope)
     .innerJoin("users as hosts", "hosts.id", "outings.initiatorId")
     .where(sql<boolean>`outings.visibility = 'public' and outings.phase = 'open'`)
-    .where(onSaleAt(scope.now));
+    .where(onSaleAt(scope.now))
+    .where(notBlocked(viewerId, "outings.initiatorId"));
   if (city) query = query.where(inCity(city));
   if (date) query = query.where("events.night", "=", date);
   if (q) query = query.where(hasWords(searchable, q));
