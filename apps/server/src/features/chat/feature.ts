@@ -5,10 +5,9 @@ import { onSocket } from "../../platform/realtime";
 import { transact } from "../../platform/scope";
 import { provide } from "../../platform/slots";
 import { accountClosing } from "../accounts/users";
-import { reportables } from "../moderation/reports";
 import { pushMessage } from "./pushing";
 import { countUnread, listMessages, markRead } from "./reading";
-import { forgetMessages, reportableMessages } from "./removal";
+import { forgetMessages } from "./removal";
 import { migrations } from "./schema";
 import { announceTyping, sendMessage } from "./sending";
 import { ownThread, requireThread } from "./threads";
@@ -38,5 +37,5 @@ export const chat: Feature = {
     ),
   ],
   sweeps: [pushMessage],
-  provides: [provide(accountClosing, forgetMessages), provide(reportables, reportableMessages)],
+  provides: [provide(accountClosing, forgetMessages)],
 };
