@@ -41,7 +41,17 @@ export default defineConfig(
     files: ["apps/server/src/**/*.{ts,tsx}"],
     ignores: ["**/*.test.ts", "apps/server/src/testing/**"],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
-    rules: { "@typescript-eslint/no-floating-promises": "error", "@typescript-eslint/no-misused-promises": "error" },
+    rules: {
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/no-misused-promises": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Identifier[name=/^num[A-Z]\\w+Rows$/]",
+          message: "A pipelined write has no row count. Use returning.",
+        },
+      ],
+    },
   },
   forbidImports(["apps/server/src/platform/**"], "/features/", "The platform holds no product behaviour."),
   SERVER_LAYERS.map((layer, index) =>

@@ -4,7 +4,8 @@ import type PgBoss from "pg-boss";
 import type { Server } from "socket.io";
 import type { Clock } from "./clock";
 import type { Config } from "./config";
-import type { Db } from "./database/tables";
+import { LOCK_ONLY } from "./database/pipeline";
+import type { Db, Tables } from "./database/tables";
 import { refusalOf, type Refusal } from "./refusal";
 import type { Provision } from "./slots";
 import type { Sweeper } from "./sweeps";
@@ -70,5 +71,10 @@ export async function attempt(work: Work, run: (work: Work) => Promise<unknown>)
 
 /** Makes transactions that name the same thing take turns, where there is no row to lock. */
 export async function takeTurnOn({ db }: Work, name: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
+  await sql`${sql.raw(LOCK_ONLY)} select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
+}
+
+/** Makes transactions that would change this row, or what hangs on it, take turns. Read it afterwards. */
+export async function lockRow({ db }: Work, table: keyof Tables, id: string): Promise<void> {
+  await sql`${sql.raw(LOCK_ONLY)} select from ${sql.table(table)} where id = ${id} for no key update`.execute(db);
 }

@@ -25,10 +25,8 @@ export async function createCrowd({ db, config }, clientFor, count) {
       .values(batch.map(({ id, sessionId }) => ({ id: sessionId, userId: id, refreshedAt: now })))
       .execute();
   }
-  return Promise.all(
-    people.map(async (person) => {
-      const { accessToken: token } = await signTokens(config, person.sessionId, 1);
-      return { ...person, token, call: clientFor(token) };
-    }),
-  );
+  return people.map((person) => {
+    const { accessToken: token } = signTokens(config, person.sessionId, 1);
+    return { ...person, token, call: clientFor(token) };
+  });
 }

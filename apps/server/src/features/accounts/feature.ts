@@ -6,7 +6,7 @@ import { clearRefreshCookie, deliverGrant, refreshCookieOf } from "./refreshCook
 import { migrations } from "./schema";
 import { endIdleSessions, endSession, refreshSession, startSession } from "./sessions";
 import { deliverCode, forgetOldCodes, redeemCode, sendCode } from "./signInCodes";
-import { readToken } from "./tokens";
+import { readRefreshToken } from "./tokens";
 import { changeStanding, deleteAccount, getUser, updateProfile } from "./users";
 
 export const accounts: Feature = {
@@ -24,9 +24,7 @@ export const accounts: Feature = {
     write(api.signOut, async (work, { body, request, reply }) => {
       const token = body.refreshToken ?? refreshCookieOf(request) ?? "";
       // A token that is no good is as signed out as it can be.
-      await refusalOf(async () =>
-        endSession(work, (await readToken(work.platform.config, "refresh", token)).sessionId),
-      );
+      await refusalOf(() => endSession(work, readRefreshToken(work.platform.config, token).sessionId));
       clearRefreshCookie(reply);
       return ok;
     }),

@@ -5,7 +5,7 @@ import { disconnect, sessionRoom } from "../../platform/realtime";
 import { refuse } from "../../platform/refusal";
 import { transact, type Platform, type Work } from "../../platform/scope";
 import { chore } from "../../platform/sweeps";
-import { readToken, signTokens } from "./tokens";
+import { readRefreshToken, sessionOfAccessToken, signTokens } from "./tokens";
 import { getUser } from "./users";
 
 export const SESSION_IDLE_DAYS = 90;
@@ -13,7 +13,7 @@ export const SESSION_IDLE_DAYS = 90;
 async function grantFor(work: Work, session: { id: string; userId: string; generation: number }) {
   const user = await getUser(work, session.userId);
   if (user.suspendedAt) refuse("account_suspended");
-  return { ...(await signTokens(work.platform.config, session.id, session.generation)), sessionId: session.id, user };
+  return { ...signTokens(work.platform.config, session.id, session.generation), sessionId: session.id, user };
 }
 
 export type Grant = Awaited<ReturnType<typeof grantFor>>;
@@ -33,7 +33,7 @@ export async function endSession(work: Work, sessionId: string): Promise<void> {
  * lost. Anything older means that two parties hold this sign-in, so it ends.
  */
 export async function refreshSession(platform: Platform, refreshToken: string): Promise<Grant> {
-  const { sessionId, generation } = await readToken(platform.config, "refresh", refreshToken);
+  const { sessionId, generation } = readRefreshToken(platform.config, refreshToken);
   const grant = await transact(platform, async (work) => {
     const session = await work.db
       .updateTable("sessions")
@@ -49,7 +49,7 @@ export async function refreshSession(platform: Platform, refreshToken: string): 
 
 export const authenticator: Authenticator = {
   async byToken(platform, accessToken) {
-    return authenticator.bySession(platform, (await readToken(platform.config, "access", accessToken)).sessionId);
+    return authenticator.bySession(platform, sessionOfAccessToken(platform.config, accessToken));
   },
   async bySession({ db }, sessionId) {
     const found = await db

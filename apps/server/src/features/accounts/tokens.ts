@@ -1,35 +1,32 @@
-import { hkdfSync, subtle, type webcrypto } from "node:crypto";
-import { jwtVerify, SignJWT } from "jose";
+import { fastifyCookie } from "@fastify/cookie";
 import type { Config } from "../../platform/config";
 import { refuse } from "../../platform/refusal";
 
-const ACCESS_LIFETIME = "15m";
+const ACCESS_LIFETIME_MS = 15 * 60_000;
 
-const keys = new WeakMap<Config, Promise<webcrypto.CryptoKey>>();
+type Purpose = "access" | "refresh";
 
-function keyOf(config: Config) {
-  const derive = () => hkdfSync("sha256", config.secret, "", "tokens", 32);
-  const key =
-    keys.get(config) ?? subtle.importKey("raw", derive(), { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]);
-  keys.set(config, key);
-  return key;
-}
+// A key for each purpose, so that one kind of token never passes for another.
+const keyFor = ({ secret }: Config, purpose: Purpose) => `${purpose} ${secret}`;
 
 /** The refresh token depends on the session and generation alone, so a lost one can be issued again. */
-export async function signTokens(config: Config, sessionId: string, generation: number) {
-  const key = await keyOf(config);
-  const token = (audience: string) =>
-    new SignJWT({ generation }).setProtectedHeader({ alg: "HS256" }).setSubject(sessionId).setAudience(audience);
-  return {
-    accessToken: await token("access").setExpirationTime(ACCESS_LIFETIME).sign(key),
-    refreshToken: await token("refresh").sign(key),
-  };
+export function signTokens(config: Config, sessionId: string, generation: number) {
+  const sign = (purpose: Purpose, figure: number) =>
+    fastifyCookie.sign(`${sessionId}_${figure}`, keyFor(config, purpose));
+  return { accessToken: sign("access", Date.now() + ACCESS_LIFETIME_MS), refreshToken: sign("refresh", generation) };
 }
 
-export async function readToken(config: Config, audience: "access" | "refresh", token: string) {
-  const { payload } = await jwtVerify<{ sub: string; generation: number }>(token, await keyOf(config), {
-    audience,
-    algorithms: ["HS256"],
-  }).catch(() => refuse("unauthenticated"));
-  return { sessionId: payload.sub, generation: payload.generation };
+function open(config: Config, purpose: Purpose, token: string) {
+  const [sessionId, figure] = fastifyCookie.unsign(token, keyFor(config, purpose)).value?.split("_") ?? [];
+  return sessionId ? { sessionId, figure: Number(figure) } : refuse("unauthenticated");
+}
+
+export function sessionOfAccessToken(config: Config, token: string): string {
+  const { sessionId, figure: expiresAt } = open(config, "access", token);
+  return expiresAt > Date.now() ? sessionId : refuse("unauthenticated");
+}
+
+export function readRefreshToken(config: Config, token: string) {
+  const { sessionId, figure: generation } = open(config, "refresh", token);
+  return { sessionId, generation };
 }

@@ -1,7 +1,7 @@
 import type { BookingState, TableState } from "@nightlife/contract";
 import { sql } from "kysely";
 import { refuse } from "../../platform/refusal";
-import type { Scope, Work } from "../../platform/scope";
+import { lockRow, type Scope, type Work } from "../../platform/scope";
 
 /** Tables joined to the booking that has them, if any. A hold that has run out may still be joined. */
 export const selectTables = ({ db }: Scope) =>
@@ -48,6 +48,6 @@ export type TableRecord = Awaited<ReturnType<typeof loadTable>>;
 
 /** Whoever would take a table locks it first. The unique index on bookings stands behind this. */
 export async function lockTable(work: Work, id: string): Promise<TableRecord> {
-  await work.db.selectFrom("eventTables").select("id").where("id", "=", id).forNoKeyUpdate().execute();
+  await lockRow(work, "eventTables", id);
   return loadTable(work, id);
 }

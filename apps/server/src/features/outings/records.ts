@@ -1,7 +1,7 @@
 import type { UpdateObject } from "kysely";
 import type { Tables } from "../../platform/database/tables";
 import { refuse } from "../../platform/refusal";
-import type { Scope, Work } from "../../platform/scope";
+import { lockRow, type Scope, type Work } from "../../platform/scope";
 import { derive, selectOutings, type OutingRecord } from "./summaries";
 
 export async function loadOuting(scope: Scope, id: string): Promise<OutingRecord> {
@@ -14,7 +14,7 @@ export async function loadOuting(scope: Scope, id: string): Promise<OutingRecord
  * outing, table. It reads in a second statement, so that the joined rows are as fresh as the locked one.
  */
 export async function lockOuting(work: Work, id: string): Promise<OutingRecord> {
-  await work.db.selectFrom("outings").select("id").where("id", "=", id).forNoKeyUpdate().execute();
+  await lockRow(work, "outings", id);
   return loadOuting(work, id);
 }
 

@@ -2,7 +2,7 @@ import type { MenuItem, venueFields } from "@nightlife/contract";
 import type { z } from "zod";
 import { newId } from "../../platform/ids";
 import { refuse } from "../../platform/refusal";
-import type { Scope, Work } from "../../platform/scope";
+import { lockRow, type Scope, type Work } from "../../platform/scope";
 import { send, signal } from "../../platform/slots";
 import { logChange, type Actor } from "../accounts/adminLog";
 import { requireVenueStaff } from "./staff";
@@ -33,7 +33,7 @@ export async function createVenue(work: Work, actor: Actor, fields: VenueFields)
 
 export async function updateVenue(work: Work, actor: Actor, id: string, changes: Partial<VenueFields>) {
   await requireVenueStaff(work, actor, id);
-  await work.db.selectFrom("venues").select("id").where("id", "=", id).forNoKeyUpdate().execute();
+  await lockRow(work, "venues", id);
   const { menu, ...venue } = { ...(await getVenue(work, id)), ...changes };
   await work.db.updateTable("venues").set(toRow(venue)).where("id", "=", id).execute();
   await send(work, venueChanged, { venueId: id, timeZone: venue.timeZone });

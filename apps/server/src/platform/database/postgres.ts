@@ -1,5 +1,6 @@
 import pg from "pg";
 import { NUMBER_TYPES, type ConnectionPool } from "./connection";
+import { pipelined } from "./pipeline";
 
 const POOL_SIZE = 16;
 const MAX_PREPARED_STATEMENTS = 1000;
@@ -7,7 +8,13 @@ const MAX_PREPARED_STATEMENTS = 1000;
 for (const type of Object.values(NUMBER_TYPES)) pg.types.setTypeParser(type, Number);
 
 export function createDriver(connectionString: string, max: number): pg.Pool {
-  const driver = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 10_000, idleTimeoutMillis: 60_000 });
+  const driver = new pg.Pool({
+    connectionString,
+    max,
+    pipeline: true,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 60_000,
+  });
   // A lost connection fails the query that was using it. Left unheard, it would also end the process.
   const ignore = () => undefined;
   return driver.on("error", ignore).on("connect", (client) => client.on("error", ignore));
@@ -24,14 +31,7 @@ export function openPostgres(connectionString: string): ConnectionPool {
   }
 
   return {
-    async connect() {
-      const client = await driver.connect();
-      return {
-        query: (text, values) =>
-          values?.length ? client.query({ name: nameOf(text), text, values: [...values] }) : client.query(text),
-        release: () => client.release(),
-      };
-    },
+    connect: async () => pipelined(await driver.connect(), nameOf),
     end: () => driver.end(),
   };
 }

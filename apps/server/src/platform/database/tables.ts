@@ -7,7 +7,7 @@ export interface Tables {
     userId: string;
     key: string;
     fingerprint: string;
-    answer: string | null;
+    answer: string;
     createdAt: Generated<Date>;
   };
 }
@@ -31,7 +31,7 @@ export const platformMigrations = {
       user_id uuid not null,
       key text not null,
       fingerprint text not null,
-      answer text,
+      answer text not null,
       created_at timestamptz not null default now(),
       primary key (user_id, key)
     );

@@ -43,13 +43,12 @@ export function read<R extends Route>(route: R, handle: Handler<R, Scope>): Endp
 
 /** Serves a route in one transaction, once for each Idempotency-Key. */
 export function write<R extends Route>(route: R, handle: Handler<R, Work>): Endpoint {
-  const answer: Endpoint["answer"] = (platform, call) =>
-    transact(platform, (work) => {
-      const run = async () => serialise(route, await handle(work, call as Call<R>));
-      const { viewer, idempotencyKey: key, request, body } = call;
-      if (!viewer || !key) return run();
-      return once(work, { userId: viewer.id, key, request: JSON.stringify([route.method, request.url, body]) }, run);
-    });
+  const answer: Endpoint["answer"] = (platform, call) => {
+    const run = async (work: Work) => serialise(route, await handle(work, call as Call<R>));
+    const { viewer, idempotencyKey: key, request, body } = call;
+    if (!viewer || !key) return transact(platform, run);
+    return once(platform, { userId: viewer.id, key, request: JSON.stringify([route.method, request.url, body]) }, run);
+  };
   return { route, answer };
 }
 

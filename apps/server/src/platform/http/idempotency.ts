@@ -1,45 +1,37 @@
 import { hash } from "node:crypto";
 import { sql } from "kysely";
 import { refuse } from "../refusal";
-import type { Work } from "../scope";
+import { transact, type Platform, type Work } from "../scope";
 import { chore } from "../sweeps";
 
 type Attempt = { userId: string; key: string; request: string };
 
 /**
- * Runs a write once for each key, and gives a repeat the first answer. The key commits with the write, so a repeat
- * that overlaps the first waits for it, and a refused write leaves the key free.
+ * Commits a write at most once for each key, and gives a repeat the first answer. The key is stored with the write,
+ * so a repeat fails on it, if a rule hasn't refused it already, and is undone. A refused write leaves the key free.
  */
 export async function once(
-  { db }: Work,
+  platform: Platform,
   { userId, key, request }: Attempt,
-  write: () => Promise<string>,
+  write: (work: Work) => Promise<string>,
 ): Promise<string> {
   const fingerprint = hash("sha256", request, "base64url");
-  const first = await db
-    .insertInto("idempotencyKeys")
-    .values({ userId, key, fingerprint })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("key")
-    .executeTakeFirst();
-
-  if (first) {
-    const answer = await write();
-    await db
-      .updateTable("idempotencyKeys")
-      .set({ answer })
+  try {
+    return await transact(platform, async (work) => {
+      const answer = await write(work);
+      await work.db.insertInto("idempotencyKeys").values({ userId, key, fingerprint, answer }).execute();
+      return answer;
+    });
+  } catch (error) {
+    const earlier = await platform.db
+      .selectFrom("idempotencyKeys")
+      .select(["fingerprint", "answer"])
       .where("userId", "=", userId)
       .where("key", "=", key)
-      .execute();
-    return answer;
+      .executeTakeFirst();
+    if (!earlier) throw error;
+    return earlier.fingerprint === fingerprint ? earlier.answer : refuse("idempotency_key_reused");
   }
-  const earlier = await db
-    .selectFrom("idempotencyKeys")
-    .select(["fingerprint", "answer"])
-    .where("userId", "=", userId)
-    .where("key", "=", key)
-    .executeTakeFirst();
-  return (earlier?.fingerprint === fingerprint && earlier.answer) || refuse("idempotency_key_reused");
 }
 
 export const forgetOldKeys = chore("forget old idempotency keys", 3600, ({ db }) =>
