@@ -38,6 +38,13 @@ test("its events are marked as made up, and have posters and every table on thei
   }
 });
 
+test("Home has hot events, outings and the hosts' posts with pictures", async () => {
+  const { hotEvents, outings, posts } = await guest.call(api.getHome);
+  expect(hotEvents[0]).toMatchObject({ title: "Neon Drive 霓虹", venue: { city: "Shanghai" } });
+  expect(outings).toHaveLength(4);
+  expect(posts.map(({ imageUrls }) => imageUrls.length)).toEqual([3, 1, 2, 1]);
+});
+
 test("the guest has a live table, a ticket for the door, outings to join and a bill to split", async () => {
   const mine = (await guest.call(api.listMyOutings)).items;
   const byStatus = (status) => mine.find(({ event }) => event.status === status);
