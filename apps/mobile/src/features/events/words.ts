@@ -5,7 +5,7 @@ export const eventsWords = defineWords({
     title: "Event",
     from: "From {{price}}",
     freeEntry: "Free entry",
-    status: { draft: "Draft", ended: "Ended", cancelled: "Cancelled" },
+    status: { started: "On now", draft: "Draft", ended: "Ended", cancelled: "Cancelled" },
     list: {
       search: "Search events, venues, performers",
       anyNight: "Any night",
@@ -52,7 +52,7 @@ export const eventsWords = defineWords({
     title: "活动",
     from: "{{price}} 起",
     freeEntry: "免费入场",
-    status: { draft: "草稿", ended: "已结束", cancelled: "已取消" },
+    status: { started: "进行中", draft: "草稿", ended: "已结束", cancelled: "已取消" },
     list: {
       search: "搜索活动、场地、艺人",
       anyNight: "不限日期",
@@ -82,7 +82,7 @@ export const eventsWords = defineWords({
     closed: {
       started: "活动已开始，订桌和发起组局已截止，门票售至活动结束。",
       ended: "活动已结束。",
-      cancelled: "活动已取消，门票、订金和拼桌费用将全部退回。",
+      cancelled: "活动已取消，门票、订金和份额将全部退回。",
       draft: "这是草稿，仅场地工作人员可见。",
     },
     performers: "演出阵容",

@@ -6,7 +6,7 @@ import { useDates } from "../../../hooks";
 import { EventPoster } from "./EventPoster";
 import { WantToGoHeart } from "./WantToGoHeart";
 
-const BANNER = 16 / 10;
+const BANNER = 3 / 2;
 
 type EventIntroProps = { event: EventDetail };
 

@@ -2,7 +2,8 @@ import { formatYuan, type EventSummary } from "@nightlife/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, Card, Column, Row, Text } from "../../../components/ui";
-import { useDates } from "../../../hooks";
+import { useDates, useServerNow } from "../../../hooks";
+import { sellsTickets, STAGE_TONES, stageOfEvent } from "../services/events.service";
 import { EventPoster } from "./EventPoster";
 
 type EventRowProps = {
@@ -14,7 +15,8 @@ type EventRowProps = {
 export function EventRow({ event, onPress, trailing }: EventRowProps) {
   const { t } = useTranslation("events");
   const dates = useDates();
-  const { title, startsAt, venue, status, lowestPriceFen } = event;
+  const { title, startsAt, venue, lowestPriceFen } = event;
+  const stage = stageOfEvent(event, useServerNow(60_000));
   return (
     <Card onPress={onPress}>
       <Row gap="md">
@@ -29,15 +31,14 @@ export function EventRow({ event, onPress, trailing }: EventRowProps) {
               {venue.name} · {venue.city}
             </Text>
           </Column>
-          {status !== "onSale" ? (
-            <Badge label={t(`status.${status}`)} tone={status === "cancelled" ? "danger" : "neutral"} />
-          ) : (
-            typeof lowestPriceFen === "number" && (
+          <Row wrap>
+            {sellsTickets(stage) && typeof lowestPriceFen === "number" && (
               <Text variant="caption" bold tabular color="accentInk">
                 {lowestPriceFen === 0 ? t("freeEntry") : t("from", { price: formatYuan(lowestPriceFen) })}
               </Text>
-            )
-          )}
+            )}
+            {stage !== "upcoming" && <Badge label={t(`status.${stage}`)} tone={STAGE_TONES[stage]} />}
+          </Row>
         </Column>
         {trailing}
       </Row>

@@ -2,6 +2,7 @@ import { api, doorCode } from "@nightlife/contract";
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { Banner, Placard } from "../../../components/feedback";
+import { QrScanner } from "../../../components/scanner/QrScanner";
 import { Button, FormField, PageFrame } from "../../../components/ui";
 import { useMe, useSchemaForm, useWrite } from "../../../hooks";
 import { haptics } from "../../../services";
@@ -30,6 +31,7 @@ export function DoorPage() {
 
   return (
     <PageFrame actions={<Button needsNetwork label={t("door.check")} busy={admit.isPending} onPress={checkTyped} />}>
+      <QrScanner hideTyping paused={admit.isPending} onCode={(code) => admit.mutate({ body: { code } })} />
       {admit.data && <VerdictPanel verdict={admit.data} />}
       <Banner tone="danger" title={t("door.notChecked")} message={admit.error?.message} />
       <FormField
