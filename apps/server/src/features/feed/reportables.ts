@@ -1,9 +1,12 @@
+import { refuse } from "../../platform/refusal";
 import { changeStanding } from "../accounts/users";
 import { notify, postNotice } from "../chat/notices";
+import { removeMessage } from "../chat/removal";
 import { ownThread } from "../chat/threads";
 import type { Reportable } from "../moderation/reports";
 import { announceOuting } from "../outings/announcements";
 import { loadOuting, lockOuting, updateOuting } from "../outings/records";
+import { removeUnusedImages } from "./pictures";
 import { removePost } from "./posting";
 import { getPost, getProfile } from "./reading";
 
@@ -37,6 +40,30 @@ const outing: Reportable = {
   },
 };
 
+const message: Reportable = {
+  kind: "message",
+  async describe({ db }, reporterId, id) {
+    const row = await db
+      .selectFrom("messages")
+      .innerJoin("threadMembers", "threadMembers.threadId", "messages.threadId")
+      .select(["senderId", "text", "imageUrl"])
+      .where("messages.id", "=", id)
+      .where("senderId", "is not", null)
+      .where("removed", "=", false)
+      .where("threadMembers.userId", "=", reporterId)
+      .whereRef("seq", ">", "afterSeq")
+      .executeTakeFirst();
+    if (!row?.senderId) return refuse("not_found");
+    return { authorId: row.senderId, text: row.text, imageUrls: row.imageUrl ? [row.imageUrl] : [] };
+  },
+  async remove(work, _actor, id) {
+    const sent = work.db.selectFrom("messages").select(["senderId", "imageUrl"]).where("senderId", "is not", null);
+    const row = await sent.where("id", "=", id).executeTakeFirst();
+    await removeMessage(work, id);
+    if (row?.senderId && row.imageUrl) await removeUnusedImages(work, row.senderId, [row.imageUrl]);
+  },
+};
+
 const person: Reportable = {
   kind: "person",
   async describe(scope, reporterId, id) {
@@ -46,5 +73,4 @@ const person: Reportable = {
   remove: (work, actor, id) => changeStanding(work, actor, id, { suspended: true }),
 };
 
-/** Chat provides messages itself. */
-export const reportableKinds = [post, outing, person];
+export const reportableKinds = [post, outing, message, person];
