@@ -8,7 +8,7 @@ export const discoveryWords = defineWords({
     noneForPerson: "No public outings right now.",
     more: "Show more",
     search: "Search outings, hosts and venues",
-    filters: { city: "City", date: "Night", minSeats: "Seats", maxShareFen: "Share" },
+    filters: { city: "City", date: "Night", minSeats: "Seats", maxShareFen: "Cost" },
     any: "Any",
     atLeast: "{{seats}} or more seats",
     upTo: "Up to {{amount}}",

@@ -29,7 +29,7 @@ export function StageTrack({ stage, skippedTable }: StageTrackProps) {
               </View>
               <View style={[styles.rail, index < stage && styles.filled, name === "settle" && styles.hidden]} />
             </Row>
-            <Text variant="caption" center bold={current} color={current ? "accentInk" : "inkSoft"}>
+            <Text variant="caption" center color={current ? "accentInk" : "inkSoft"}>
               {t(`stages.${name}`)}
             </Text>
           </Column>
