@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import type { Page, WebSocketRoute } from "@playwright/test";
 import sharp from "sharp";
 import { connectSocket } from "../apps/server/src/testing/sockets";
@@ -6,8 +7,8 @@ import { api, expect, screenshot, test } from "./support";
 /** Carries a page's socket, so that the test can cut it or lose one announcement. */
 async function tapLine(page: Page) {
   const line = { up: true, lose: "", open: [] as WebSocketRoute[] };
-  await page.routeWebSocket(/socket\.io/, (client) => {
-    if (!line.up) return client.close();
+  await page.routeWebSocket(/socket\.io/, async (client) => {
+    while (!line.up) await setTimeout(50);
     const server = client.connectToServer();
     server.onMessage((frame) => (line.lose && String(frame).includes(line.lose) ? undefined : client.send(frame)));
     line.open.push(client, server);
@@ -21,7 +22,7 @@ async function tapLine(page: Page) {
 
 const said = (page: Page) => page.getByTestId("said").filter({ visible: true });
 const composer = (page: Page) => page.getByRole("textbox", { name: "Message" });
-const press = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true }).click();
+const press = (page: Page, name: string) => page.getByRole("button", { name, exact: true }).click();
 
 /** By position: a recycling list keeps no order in the DOM. */
 const transcript = (page: Page) =>
@@ -47,7 +48,7 @@ test("a guest and their manager talk through a dropped connection", async ({ wor
   await guest.goto("messages");
   await expect(guest.getByText("Mia · Table A1")).toBeVisible();
   await screenshot(guest, "inbox");
-  await press(guest, /Mia · Table A1/);
+  await guest.getByRole("link", { name: /Mia · Table A1/ }).click();
   await expect(guest.getByText(/1 person · Min. spend ¥3,000/)).toBeVisible();
   await expect(said(guest)).toHaveText([/^Hi Ana, I'm Mia/]);
 
@@ -55,7 +56,7 @@ test("a guest and their manager talk through a dropped connection", async ({ wor
   await expect(guest.getByText(/· Sent$/)).toBeVisible();
   await expect(manager.getByText("Waiting")).toBeVisible();
   await screenshot(manager, "inbox-staff", { width: 360, colorScheme: "dark" });
-  await press(manager, /Table A1 · Ana/);
+  await manager.getByRole("link", { name: /Table A1 · Ana/ }).click();
   await expect(guest.getByText(/· Read$/)).toBeVisible();
   await composer(manager).fill("One mo");
   await expect(guest.getByText("Mia is typing…")).toBeVisible();
@@ -70,7 +71,7 @@ test("a guest and their manager talk through a dropped connection", async ({ wor
   await press(manager, "Saved replies");
   await expect(manager.getByText("Coming right over.")).toBeVisible();
   await screenshot(manager, "saved-replies");
-  await press(manager, "Coming right over.");
+  await manager.getByText("Coming right over.").click();
   await expect(manager.getByText(/· Sent$/)).toHaveCount(2);
 
   line.up = true;

@@ -39,20 +39,21 @@ export async function listMessages(scope: Scope, readerId: string, threadId: str
   return pageOfMessages(scope, { threadId, afterSeq, readerId }, query);
 }
 
-/** For a row of `threadsOf`. */
+/** For a row of `threadsOf`. It looks only at the latest messages, so a long thread costs no more than a short one. */
 export const unreadBy = (readerId: string) => sql<number>`case when threads.last_seq = mine.read_seq then 0 else (
   select count(*)::int from (
-    select from messages
-    where messages.thread_id = threads.id and messages.seq > mine.read_seq and not messages.removed
-      and messages.sender_id is distinct from ${readerId} and not ${isBlockedFor(readerId)}
-    order by messages.seq
+    select sender_id, removed from messages
+    where messages.thread_id = threads.id and messages.seq > mine.read_seq
+    order by messages.seq desc
     limit ${sql.lit(UNREAD_CAP)}
-  ) unread
+  ) messages
+  where not messages.removed and messages.sender_id is distinct from ${readerId} and not ${isBlockedFor(readerId)}
 ) end`;
 
 export function countUnread(scope: Scope, readerId: string) {
   return threadsOf(scope, readerId)
     .clearSelect()
+    .whereRef("threads.lastSeq", ">", "mine.readSeq")
     .select(sql<number>`coalesce(sum(${unreadBy(readerId)}), 0)::int`.as("total"))
     .executeTakeFirstOrThrow();
 }
