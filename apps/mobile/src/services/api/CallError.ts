@@ -19,7 +19,10 @@ export class CallError extends Error {
   }
 
   static fromBody({ error }: ErrorBody, status?: number) {
-    return new CallError(error.code as RefusalCode, error.message, status, error.field);
+    // A 400 starts with the field's name in the API, which means nothing to people.
+    const prefix = `${error.field}: `;
+    const message = error.message.startsWith(prefix) ? error.message.slice(prefix.length) : error.message;
+    return new CallError(error.code as RefusalCode, message, status, error.field);
   }
 
   static from(error: unknown) {
