@@ -73,3 +73,53 @@ test("with the server gone the app starts signed in, and the demo clock works on
   await expect(page.getByRole("alert")).toContainText("现在是");
   expect(await world.now()).toBeGreaterThanOrEqual(before + 6 * 3_600_000);
 });
+
+test("the hosted login leads through setup to the linked page", async ({ world, openApp }) => {
+  const page = await openApp(null, "settings", { locale: "zh-CN", colorScheme: "dark", width: 360 });
+  const hostedLogin = page.getByRole("button", { name: "改用网页登录" });
+  await expect(hostedLogin).toBeEnabled();
+  await screenshot(page, "sign-in-zh");
+  await hostedLogin.click();
+  await page.waitForURL(/\/login\?/);
+  await page.getByLabel("手机号").fill(world.freshPhone());
+  await page.getByRole("button", { name: "获取验证码" }).click();
+  const [code] = /\d{6}/.exec(await page.getByText("你的验证码是").innerText());
+  await page.getByLabel("验证码").fill("1");
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("alert")).toContainText("验证码不正确");
+  await screenshot(page, "hosted-zh");
+  await page.getByLabel("验证码").fill(code);
+  await page.getByRole("button", { name: "登录" }).click();
+
+  await page.getByLabel("昵称").fill("夜猫子");
+  await page.getByRole("checkbox").click();
+  await screenshot(page, "setup-zh");
+  await page.getByRole("button", { name: "继续" }).click();
+  await expect(page.getByRole("button", { name: "注销账号" })).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/settings$/);
+});
+
+test("the socket connects, and comes back with a new token once its old one is refused", async ({ world, openApp }) => {
+  const page = await openApp(await world.person("Ana"), "../terms");
+  const connections = [];
+  const expired = new Set();
+  await page.routeWebSocket(/socket\.io/, (app) => {
+    const server = app.connectToServer();
+    let token;
+    app.onMessage((frame) => {
+      if (frame.startsWith("40")) ({ token } = JSON.parse(frame.slice(2)));
+      server.send(expired.has(token) ? frame.replace(token, "expired") : frame);
+    });
+    server.onMessage((frame) => {
+      if (frame.startsWith("40")) connections.push({ token, app });
+      app.send(frame);
+    });
+  });
+  await page.goto("me");
+  await expect.poll(() => connections.length).toBe(1);
+
+  expired.add(connections[0].token);
+  await connections[0].app.close();
+  await expect.poll(() => connections.length).toBe(2);
+  expect(connections[1].token).not.toBe(connections[0].token);
+});

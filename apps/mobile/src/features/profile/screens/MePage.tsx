@@ -11,13 +11,14 @@ import Settings from "lucide-react-native/icons/settings";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Ticket from "lucide-react-native/icons/ticket";
 import TicketPercent from "lucide-react-native/icons/ticket-percent";
+import UserRound from "lucide-react-native/icons/user-round";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { useTranslation } from "react-i18next";
-import { Badge, Card, Column, IconButton, LinkRow, PageFrame, Portrait, Row, Text } from "../../../components/ui";
-import { space } from "../../../constants/tokens";
+import { Badge, Column, IconButton, LinkRow, PageFrame, Portrait, Row, Text } from "../../../components/ui";
 import { useMe } from "../../../hooks";
 import { go } from "../../../navigation";
 import { refresh } from "../../../services";
+import { LinkGroup } from "../components/LinkGroup";
 
 const STAFF_LINKS = [
   ["Floor", ConciergeBell],
@@ -65,12 +66,15 @@ export function MePage() {
           onPress={() => go.to("EditProfile")}
         />
       </Row>
+      <LinkGroup>
+        <LinkRow icon={UserRound} label={t("publicProfile")} onPress={() => go.to("Profile", { userId: me.id })} />
+      </LinkGroup>
       {groups.map((links) => (
-        <Card key={links[0][0]} gap="none" style={{ paddingVertical: space.xs }}>
+        <LinkGroup key={links[0][0]}>
           {links.map(([page, icon]) => (
             <LinkRow key={page} icon={icon} label={t(`links.${page}`)} onPress={() => go.to(page)} />
           ))}
-        </Card>
+        </LinkGroup>
       ))}
     </PageFrame>
   );
