@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const APP_ID = process.env.APP_ID || "com.example.nightlife";
+const BUILD_NUMBER = Number(process.env.BUILD_NUMBER || 1);
 const serverUrl = process.env.EXPO_PUBLIC_API_URL;
 
 // Both stores verify universal links over HTTPS only.
@@ -29,11 +30,13 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     associatedDomains: inviteHost ? [`applinks:${inviteHost}`] : [],
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",

@@ -92,11 +92,11 @@ export const profileWords = defineWords({
       notDeleted: "账号未注销",
     },
     blocked: {
-      title: "已屏蔽的人",
-      emptyTitle: "你还没有屏蔽任何人",
-      emptyMessage: "可以在对方的主页中屏蔽。",
-      unblock: "取消屏蔽",
-      unblockPerson: "取消屏蔽{{nickname}}",
+      title: "黑名单",
+      emptyTitle: "你还没有拉黑任何人",
+      emptyMessage: "可以在对方的主页中拉黑。",
+      unblock: "移出",
+      unblockPerson: "将{{nickname}}移出黑名单",
     },
   },
 });

@@ -6,7 +6,7 @@ import { storesOf } from "./stores/settings";
 
 const DAY = 86_400_000;
 const stores = await startMockStores();
-const world = await testServer({ ...stores.env, STORE_NOTIFICATION_SECRET: "hush" });
+const world = await testServer({ ...stores.env, STORE_NOTIFICATION_SECRET: "hush", LOG_LEVEL: "fatal" });
 
 let purchases = 1000;
 async function buy(store, who, changes = {}) {

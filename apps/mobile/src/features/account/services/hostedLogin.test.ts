@@ -9,7 +9,7 @@ jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   digestStringAsync: async (algorithm, text, { encoding }) =>
-    require("node:crypto").createHash(algorithm.replace("-", "")).update(text).digest(encoding),
+    jest.requireActual("node:crypto").createHash(algorithm.replace("-", "")).update(text).digest(encoding),
 }));
 
 const returnWith = (stateOf) =>

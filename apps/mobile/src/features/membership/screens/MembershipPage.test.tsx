@@ -7,7 +7,7 @@ import { PurchaseWatcher } from "../components/PurchaseWatcher";
 import { MembershipPage } from "./MembershipPage";
 
 jest.mock("expo-iap", () => {
-  const events = new (require("node:events"))();
+  const events = new (jest.requireActual("node:events"))();
   const listen = (name) => (listener) => {
     events.on(name, listener);
     return { remove: () => events.off(name, listener) };
@@ -19,7 +19,7 @@ jest.mock("expo-iap", () => {
   });
   const productOf = (id, index) => {
     const price = `HK$${38 * (index + 1)}`;
-    return require("react-native").Platform.OS === "ios"
+    return jest.requireActual("react-native").Platform.OS === "ios"
       ? { id, displayPrice: price }
       : { id, displayPrice: "Free", subscriptionOffers: [offer("trial", "Free", 2), offer("base", price, 1)] };
   };
