@@ -1,3 +1,14 @@
 import { defineFeature } from "../../navigation/defineFeature";
+import { FloorSync } from "./components/FloorSync";
 
-export const floorFeature = defineFeature({});
+export const floorFeature = defineFeature({
+  whileSignedIn: FloorSync,
+  pages: {
+    Floor: { title: "floor:title", load: async () => (await import("./screens/FloorPage")).FloorPage },
+    FloorTable: {
+      title: "floor:table.title",
+      load: async () => (await import("./screens/FloorTablePage")).FloorTablePage,
+    },
+    ScanPass: { title: "floor:scan.title", load: async () => (await import("./screens/ScanPassPage")).ScanPassPage },
+  },
+});

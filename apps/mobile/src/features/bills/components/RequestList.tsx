@@ -1,0 +1,63 @@
+import { api, type Bill, type PaymentRequest } from "@nightlife/contract";
+import { useTranslation } from "react-i18next";
+import { toast } from "../../../components/feedback";
+import { Button, Column, Portrait, Row, SectionHeading } from "../../../components/ui";
+import { useMe, useServerNow, useWrite } from "../../../hooks";
+import { go } from "../../../navigation";
+import { useNames } from "../hooks/useNames";
+import { RequestCard } from "./RequestCard";
+
+const REMINDER_GAP_MS = 3_600_000;
+
+function ChaseButtons({ request }: { request: PaymentRequest }) {
+  const { t } = useTranslation("bills");
+  const name = useNames().nickname(request.payer);
+  const now = useServerNow();
+  const reminded = request.remindedAt !== null && now - Date.parse(request.remindedAt) < REMINDER_GAP_MS;
+  const remind = useWrite(api.remindPayer, {
+    refreshes: [api.getBill],
+    onSuccess: () => toast.show(t("settling.remindedToast", { name })),
+  });
+  const look = { compact: true, grow: true, needsNetwork: true, variant: "outlined" } as const;
+  return (
+    <Row>
+      <Button
+        {...look}
+        label={t(reminded ? "settling.reminded" : "settling.remind")}
+        disabled={reminded}
+        busy={remind.isPending}
+        onPress={() => remind.send({ params: { id: request.id } })}
+      />
+      <Button
+        {...look}
+        label={t("settling.cover")}
+        onPress={() => go.to("Checkout", { kind: "billPayment", requestId: request.id })}
+      />
+    </Row>
+  );
+}
+
+/** Who has paid. Open requests come first. */
+export function RequestList({ bill: { requests, split, viewer } }: { bill: Bill }) {
+  const { t } = useTranslation("bills");
+  const me = useMe();
+  const { nameOf } = useNames();
+  const open = requests.filter(({ state }) => state === "open");
+  return (
+    <Column>
+      <SectionHeading title={t("settling.heading", { paid: split.length - open.length, total: split.length })} />
+      {[...open, ...requests.filter(({ state }) => state !== "open")].map((request) => (
+        <RequestCard
+          key={request.id}
+          request={request}
+          title={nameOf(request.payer)}
+          leading={<Portrait person={request.payer} />}
+        >
+          {request.state === "open" && request.payerId !== me.id && viewer.role === "initiator" && (
+            <ChaseButtons request={request} />
+          )}
+        </RequestCard>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,22 @@
+import { formatYuan, type Bill } from "@nightlife/contract";
+import Scale from "lucide-react-native/icons/scale";
+import { useTranslation } from "react-i18next";
+import { LinkRow } from "../../../components/ui";
+import { go } from "../../../navigation";
+
+export function TermsSummary({ bill }: { bill: Bill }) {
+  const { t } = useTranslation("bills");
+  const terms = [
+    t(bill.items.some(({ forUserIds }) => forUserIds.length > 0) ? "terms.byItem" : "terms.even"),
+    t(bill.shareDeposit ? "terms.depositShared" : "terms.depositOnInitiator"),
+    bill.capFen !== null && t("terms.cap", { amount: formatYuan(bill.capFen) }),
+  ];
+  return (
+    <LinkRow
+      icon={Scale}
+      label={t(bill.viewer.canChangeSplit ? "terms.change" : "terms.view")}
+      detail={terms.filter(Boolean).join(" · ")}
+      onPress={() => go.to("Split", { outingId: bill.outingId })}
+    />
+  );
+}

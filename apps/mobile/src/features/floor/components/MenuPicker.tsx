@@ -1,0 +1,56 @@
+import { formatYuan, type MenuItem } from "@nightlife/contract";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card, Chip, ChipRow, Row, SearchBox, Text } from "../../../components/ui";
+import { sizes } from "../../../constants/tokens";
+
+// More than this is found by search or category, not by scrolling.
+const MOST_SHOWN = 60;
+const FITS_WITHOUT_SEARCH = 8;
+
+const plain = (text: string) => text.normalize("NFKC").toLowerCase();
+
+type MenuPickerProps = { menu: MenuItem[]; onPick: (item: MenuItem) => void };
+
+export function MenuPicker({ menu, onPick }: MenuPickerProps) {
+  const { t } = useTranslation("floor");
+  const [search, setSearch] = useState("");
+  const [category, setCategory] = useState("");
+  const categories = [...new Set(menu.map((item) => item.category))].filter(Boolean);
+  const matches = menu.filter(
+    (item) => (!category || item.category === category) && plain(item.name).includes(plain(search)),
+  );
+  return (
+    <>
+      {menu.length > FITS_WITHOUT_SEARCH && <SearchBox label={t("item.search")} onSearch={setSearch} />}
+      {categories.length > 1 && (
+        <ChipRow>
+          {["", ...categories].map((name) => (
+            <Chip
+              key={name}
+              label={name || t("item.everything")}
+              selected={name === category}
+              onPress={() => setCategory(name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {matches.length === 0 && <Text color="inkSoft">{t("item.noMatch")}</Text>}
+      <Row wrap align="stretch">
+        {matches.slice(0, MOST_SHOWN).map((item, index) => (
+          <Card key={index} role="button" gap="xs" onPress={() => onPick(item)} style={styles.tile}>
+            <Text bold>{item.name}</Text>
+            <Text color="inkSoft" tabular>
+              {formatYuan(item.unitFen)}
+            </Text>
+          </Card>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: "45%", flexGrow: 1, justifyContent: "space-between", minHeight: sizes.portraitLarge },
+});
