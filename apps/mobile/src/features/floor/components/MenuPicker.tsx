@@ -1,4 +1,4 @@
-import { formatYuan, type MenuItem } from "@nightlife/contract";
+import { formatYuan, type api, type RouteAnswer } from "@nightlife/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -11,13 +11,14 @@ const FITS_WITHOUT_SEARCH = 8;
 
 const plain = (text: string) => text.normalize("NFKC").toLowerCase();
 
+type MenuItem = RouteAnswer<typeof api.getMenu>["items"][number];
 type MenuPickerProps = { menu: MenuItem[]; onPick: (item: MenuItem) => void };
 
 export function MenuPicker({ menu, onPick }: MenuPickerProps) {
   const { t } = useTranslation("floor");
   const [search, setSearch] = useState("");
   const [category, setCategory] = useState("");
-  const categories = [...new Set(menu.map((item) => item.category))].filter(Boolean);
+  const categories = [...new Set(menu.map((item) => item.category ?? ""))].filter(Boolean);
   const matches = menu.filter(
     (item) => (!category || item.category === category) && plain(item.name).includes(plain(search)),
   );
