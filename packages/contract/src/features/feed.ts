@@ -131,7 +131,7 @@ export const feedRoutes = {
 };
 
 export const feedRefusals = {
-  hosts_only: refusal(403, "Only featured hosts can post.", "只有精选主理人可以发布动态。"),
+  hosts_only: refusal(403, "Only featured hosts can post.", "只有达人可以发布动态。"),
   outing_not_attachable: refusal(
     422,
     "Attach one of your own public outings that isn't over.",

@@ -11,7 +11,7 @@ import { derive } from "../outings/summaries";
 type Served = z.output<typeof nextThing>;
 type Found<Thing = Served> = Thing extends unknown ? Omit<Thing, "event"> & { eventId: string } : never;
 
-const SHOWN = 3;
+const SHOWN = 2;
 /** A pass or ticket appears this long before the doors open. */
 const HOURS_AHEAD = 24;
 const URGENCY: Served["kind"][] = ["tableHold", "seatHold", "pass", "ticket", "request", "bill"];
@@ -19,6 +19,8 @@ const URGENCY: Served["kind"][] = ["tableHold", "seatHold", "pass", "ticket", "r
 async function atTables(scope: Scope, userId: string): Promise<Found[]> {
   const { now } = scope;
   const rows = await selectMyOutings(scope, userId).where("outings.phase", "=", "open").execute();
+  // Tonight's bill comes before one left over from last night.
+  rows.sort((a, b) => Number(a.endsAt <= now) - Number(b.endsAt <= now));
   return rows.flatMap((row): Found[] => {
     const { booking, state, id: outingId, eventId, startsAt, endsAt } = derive(row, now);
     if (!booking || state === "cancelled") return [];

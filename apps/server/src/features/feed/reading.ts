@@ -11,8 +11,6 @@ import { loadShownEvents, loadShownOutings } from "./attachments";
 const selectPosts = ({ db }: Scope, viewerId: string) =>
   db
     .selectFrom("posts")
-    .innerJoin("users", "users.id", "posts.authorId")
-    .where("users.suspendedAt", "is", null)
     .selectAll("posts")
     .select(
       sql<boolean>`exists (select from post_likes where post_id = posts.id and user_id = ${viewerId})`.as("liked"),
@@ -57,10 +55,12 @@ export async function getPost(scope: Scope, viewerId: string, id: string) {
 /** A former host's posts leave the feed, and stay on their profile. */
 export async function listPosts(scope: Scope, viewerId: string, asked: PageQuery & { authorId?: string }) {
   const before = idCursor(asked);
-  let query = selectPosts(scope, viewerId).where(notBlocked(viewerId, "posts.authorId"));
-  query = asked.authorId
-    ? query.where("posts.authorId", "=", asked.authorId)
-    : query.where("users.isFeaturedHost", "=", true);
+  const { authorId } = asked;
+  // A scalar subquery, not a join: the planner then walks the index and stops at a full page, instead of sorting.
+  let query = selectPosts(scope, viewerId).where(sql<boolean>`(
+    select suspended_at is null and ${authorId ? sql`true` : sql`is_featured_host`} and ${notBlocked(viewerId, "users.id")}
+    from users where id = ${authorId ?? sql`posts.author_id`})`);
+  if (authorId) query = query.where("posts.authorId", "=", authorId);
   if (before) query = query.where("posts.id", "<", before);
   const rows = await query
     .orderBy("posts.id", "desc")

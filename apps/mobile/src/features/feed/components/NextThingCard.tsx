@@ -2,7 +2,7 @@ import { formatYuan, type NextThing } from "@nightlife/contract";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import QrCode from "lucide-react-native/icons/qr-code";
-import Receipt from "lucide-react-native/icons/receipt";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Ticket from "lucide-react-native/icons/ticket";
 import Timer from "lucide-react-native/icons/timer";
 import Wallet from "lucide-react-native/icons/wallet";
@@ -50,10 +50,10 @@ function useLook(thing: NextThing): Look | null {
       };
     case "bill":
       return {
-        icon: Receipt,
+        icon: ReceiptText,
         tone: "success",
         verb: t("open"),
-        title: t("bill", { table: thing.tableLabel }),
+        title: t(Date.parse(thing.event.endsAt) > now ? "bill" : "endedBill", { table: thing.tableLabel }),
         open: () => go.to("Bill", { outingId: thing.outingId }),
       };
     case "pass":
