@@ -11,7 +11,7 @@ import { serverNow } from "../../../services";
 import { useSeatHolds } from "../hooks/useSeatHolds";
 import { ANY_TABLE, fits, marksOf, type Mark, type PlaceKind, type TableFilter } from "../services/marks";
 import { planOf } from "../services/plan";
-import { PlanView } from "./PlanView";
+import { LoadedPlan } from "./LoadedPlan";
 import { SeatList } from "./SeatList";
 import { SeatsBar } from "./SeatsBar";
 import { TableFilters } from "./TableFilters";
@@ -104,7 +104,7 @@ export function PlacePicker({ event, map, outingId, pick = "tables", onRefresh }
   const places = () => {
     if (!asList) {
       const marks = marksOf(map, plan, { kind, filter, tierId, pendingSeatIds });
-      return <PlanView plan={plan} marks={marks} kind={kind} onPick={onPick} />;
+      return <LoadedPlan plan={plan} marks={marks} kind={kind} onPick={onPick} />;
     }
     if (kind === "tables") {
       const tables = map.tables.filter((listed) => listed.bookingId || fits(listed, filter));

@@ -1,6 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Canvas, Group, Picture } from "@shopify/react-native-skia";
 import { memo, useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useDerivedValue, type SharedValue } from "react-native-reanimated";
 import type { Palette } from "../../../constants/tokens";
 import { useColors } from "../../../hooks";
@@ -18,15 +19,18 @@ const Batch = memo(
   (before, after) => before.colors === after.colors && sameBatch(before, after),
 );
 
-export type PlanDrawingProps = { plan: Plan; batches: Mark[][]; camera: SharedValue<Camera> };
+type PlanDrawingProps = { plan: Plan; batches: Mark[][]; camera: SharedValue<Camera> };
 
 export function PlanDrawing({ plan, batches, camera }: PlanDrawingProps) {
   const colors = useColors();
+  const focused = useIsFocused();
   const floor = useMemo(() => paintFloor(plan, colors), [plan, colors]);
   const transform = useDerivedValue(() => {
     const { x, y, scale } = camera.get();
     return [{ translateX: x }, { translateY: y }, { scale }];
   });
+  // In a browser a covered page's canvas has no size, which Skia throws on.
+  if (Platform.OS === "web" && !focused) return null;
   return (
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       <Group transform={transform}>

@@ -27,7 +27,7 @@ const useStyles = themedStyles((colors) => ({
   well: {
     backgroundColor: colors.fill,
     flex: 1,
-    justifyContent: "flex-start",
+
     marginTop: space.xs,
     overflow: "hidden",
   },

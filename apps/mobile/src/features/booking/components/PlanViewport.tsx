@@ -9,14 +9,14 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { IconButton } from "../../../components/ui";
 import { sizes, space } from "../../../constants/tokens";
 import { useCamera } from "../hooks/useCamera";
-import { useWheelZoom } from "../hooks/useWheelZoom";
+import { useBrowserInput } from "../hooks/useBrowserInput";
 import type { Size } from "../services/camera";
 import { batchesOf, type Mark, type PlaceKind } from "../services/marks";
 import { boundsOf, placeNear, type Plan } from "../services/plan";
 import { AreaLabels } from "./AreaLabels";
-import { LoadedDrawing } from "./LoadedDrawing";
 import { MapLegend } from "./MapLegend";
 import { MarkLabels } from "./MarkLabels";
+import { PlanDrawing } from "./PlanDrawing";
 
 const ZOOM_STEP = 1.7;
 /** Above this, only my own seats are named: a view for each would make panning stutter. */
@@ -32,7 +32,7 @@ export function PlanViewport({ plan, marks, kind, onPick, view }: PlanProps & { 
   );
   const { camera, panAndPinch, zoom, zoomAtOnce, showAll } = useCamera(plan, opening, view);
   const area = useRef<View>(null);
-  useWheelZoom(area, zoomAtOnce);
+  useBrowserInput(area, zoomAtOnce);
 
   const tap = Gesture.Tap()
     .maxDistance(space.md)
@@ -56,7 +56,7 @@ export function PlanViewport({ plan, marks, kind, onPick, view }: PlanProps & { 
     <>
       <GestureDetector gesture={Gesture.Race(panAndPinch, tap)}>
         <View ref={area} collapsable={false} role="img" aria-label={t("map.label")} style={[styles.area, view]}>
-          <LoadedDrawing plan={plan} batches={batches} camera={camera} />
+          <PlanDrawing plan={plan} batches={batches} camera={camera} />
           <Animated.View aria-hidden style={[styles.labels, { height: plan.height, width: plan.width }, following]}>
             <AreaLabels plan={plan} />
             {batches.map((batch, index) => (

@@ -1,32 +1,29 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Placard } from "../../../components/feedback";
 import { themedStyles } from "../../../hooks";
 import { loadSkia } from "../services/loadSkia";
-import type { PlanDrawingProps } from "./PlanDrawing";
+import type { PlanProps } from "./PlanViewport";
 
 /** A browser has to download Skia before anything that imports it. */
-export function LoadedDrawing(props: PlanDrawingProps) {
+export function LoadedPlan(props: PlanProps) {
   const { t } = useTranslation(["booking", "common"]);
   const styles = useStyles();
-  const focused = useIsFocused();
-  const [Drawing, setDrawing] = useState<ComponentType<PlanDrawingProps>>();
+  const [Plan, setPlan] = useState<ComponentType<PlanProps>>();
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
     if (failed) return;
     loadSkia()
-      .then(() => import("./PlanDrawing"))
+      .then(() => import("./PlanView"))
       .then(
-        ({ PlanDrawing }) => setDrawing(() => PlanDrawing),
+        ({ PlanView }) => setPlan(() => PlanView),
         () => setFailed(true),
       );
   }, [failed]);
 
-  // A hidden page's canvas has no size, which Skia throws on.
-  if (Drawing) return focused && <Drawing {...props} />;
+  if (Plan) return <Plan {...props} />;
   const retry = { label: t("common:retry"), onPress: () => setFailed(false) };
   return (
     <View style={styles.cover}>
@@ -40,5 +37,5 @@ export function LoadedDrawing(props: PlanDrawingProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  cover: { backgroundColor: colors.fill, flex: 1, justifyContent: "center", zIndex: 1 },
+  cover: { backgroundColor: colors.fill, flex: 1, justifyContent: "center" },
 }));

@@ -1,1 +1,0 @@
-export { PlanDrawing as LoadedDrawing } from "./PlanDrawing";

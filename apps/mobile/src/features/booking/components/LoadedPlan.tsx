@@ -1,0 +1,1 @@
+export { PlanView as LoadedPlan } from "./PlanView";
