@@ -88,7 +88,8 @@ test("a guest and their manager talk through a dropped connection", async ({ wor
   const picture = sharp({ create: { width: 600, height: 400, channels: 3, background: "#7c3aed" } });
   const [chooser] = await Promise.all([guest.waitForEvent("filechooser"), press(guest, "Send a photo")]);
   await chooser.setFiles({ name: "door.png", mimeType: "image/png", buffer: await picture.png().toBuffer() });
-  await expect(manager.locator('img[alt="Photo"][src*="/media/"]')).toBeInViewport();
+  for (const page of [manager, guest])
+    await expect(page.locator('img[alt="Photo"][src*="/media/"]')).toBeInViewport({ ratio: 0.9 });
   await screenshot(guest, "thread");
 
   await line.cut();

@@ -25,6 +25,7 @@ type TranscriptListProps = {
 };
 
 const NEAR_END = sizes.control * 3;
+const SETTLE_MS = 600;
 
 export function TranscriptList({ thread, rows, transcript, onChoose }: TranscriptListProps) {
   const { t } = useTranslation("chat");
@@ -39,6 +40,9 @@ export function TranscriptList({ thread, rows, transcript, onChoose }: Transcrip
   const last = rows.at(-1);
   const justWritten = last?.type === "outgoing" ? last.key : undefined;
   useEffect(() => void (justWritten && toEnd()), [justWritten]);
+  // While the list measures a new last row it moves its own offset, which is not the reader scrolling.
+  const settledAt = useRef(0);
+  useEffect(() => void (settledAt.current = Date.now() + SETTLE_MS), [last?.key, last?.type]);
 
   if (rows.length === 0) {
     const quiet =
@@ -63,15 +67,17 @@ export function TranscriptList({ thread, rows, transcript, onChoose }: Transcrip
         testID="transcript"
         data={rows}
         keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
+        getItemType={({ type }) => (type === "outgoing" ? "bubble" : type)}
         renderItem={({ item }) => <View style={styles.row}>{draw(item)}</View>}
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onContentSizeChange={followEnd}
+        onScrollBeginDrag={() => void (settledAt.current = 0)}
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
           const fromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
           if (fromEnd < NEAR_END) setReadingBack(false);
+          else if (Date.now() < settledAt.current && !readingBack) toEnd();
           else if (contentOffset.y < lastOffset.current) setReadingBack(true);
           lastOffset.current = contentOffset.y;
         }}
