@@ -1,0 +1,74 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
+import type { ComponentChildren } from "preact";
+import { useVisit } from "./Form";
+import { shownTime } from "./typed";
+import { termOf, toneOf } from "./terms";
+
+export function Card({ title, children }: { title: string; children: ComponentChildren }) {
+  return (
+    <section class="card stack">
+      <h2>{title}</h2>
+      {children}
+    </section>
+  );
+}
+
+export function Badge({ of }: { of: string }) {
+  return <span class={`badge ${toneOf(of)}`}>{termOf(of, useVisit().t)}</span>;
+}
+
+export function When({ at, zone }: { at: Date; zone: string }) {
+  return <time dateTime={at.toISOString()}>{shownTime(at, zone)}</time>;
+}
+
+export function More({ cursor }: { cursor?: string | null }) {
+  const { t, query } = useVisit();
+  if (!cursor) return null;
+  const kept = Object.entries(query).filter(
+    (entry): entry is [string, string] => entry[0] !== "saved" && entry[1] !== undefined,
+  );
+  return (
+    <p>
+      <a class="button" href={`?${new URLSearchParams({ ...Object.fromEntries(kept), cursor })}`}>
+        {t("More", "更多")}
+      </a>
+    </p>
+  );
+}
+
+export type Column<Row> = [title: string, cell: (row: Row) => ComponentChildren, align?: "figure"];
+type ListProps<Row> = { items: Row[]; nextCursor?: string | null; columns: Column<Row>[]; empty?: string };
+
+export function List<Row>({ items, nextCursor, columns, empty }: ListProps<Row>) {
+  if (items.length === 0) return <p class="soft">{empty}</p>;
+  return (
+    <>
+      <div class="scroll" tabIndex={0}>
+        <table>
+          <thead>
+            <tr>
+              {columns.map(([title, , align]) => (
+                <th key={title} class={align}>
+                  {title}
+                </th>
+              ))}
+            </tr>
+          </thead>
+          <tbody>
+            {items.map((row, index) => (
+              <tr key={index}>
+                {columns.map(([title, cell, align]) => (
+                  <td key={title} class={align}>
+                    {cell(row)}
+                  </td>
+                ))}
+              </tr>
+            ))}
+          </tbody>
+        </table>
+      </div>
+      <More cursor={nextCursor} />
+    </>
+  );
+}

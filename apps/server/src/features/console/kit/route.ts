@@ -1,0 +1,89 @@
+import { hash } from "node:crypto";
+import type { Language } from "@nightlife/contract";
+import type { FastifyReply } from "fastify";
+import type { VNode } from "preact";
+import type { z } from "zod";
+import { once } from "../../../platform/http/idempotency";
+import { transact, type Scope, type Work } from "../../../platform/scope";
+import type { Viewer } from "../../../platform/viewer";
+import { parseForm } from "./typed";
+
+/** `venue` and `event` admit admins, and the staff of the venue that the path's `:id` is or belongs to. */
+export type ConsoleAccess = "public" | "staff" | "venue" | "event" | "admin";
+
+export type Translate = (en: string, zh: string) => string;
+
+/** A form that was refused: where it was posted, what was typed, and the causes by field. */
+export type Refused = { action: string; typed: Record<string, unknown>; causes: Record<string, string> };
+
+export type Visit = {
+  scope: Scope;
+  /** Refuses when nobody is signed in. */
+  readonly viewer: Viewer;
+  signedIn: boolean;
+  language: Language;
+  t: Translate;
+  path: string;
+  /** The path's `:id` and `:part`. */
+  id: string;
+  part: string;
+  query: Record<string, string | undefined>;
+  body: Record<string, unknown>;
+  csrf: string;
+  reply: FastifyReply;
+  refused?: Refused;
+};
+
+export type ConsoleRoute = {
+  method: "GET" | "POST";
+  path: string;
+  access: ConsoleAccess;
+  /** Gives a page, an address to go on to, or a file. */
+  answer(visit: Visit): Promise<VNode | string | Buffer>;
+  /** The page that shows this form again when it is refused. */
+  from?: ConsoleRoute;
+};
+
+export function page(path: string, access: ConsoleAccess, answer: ConsoleRoute["answer"]): ConsoleRoute {
+  return { method: "GET", path: `/console${path}`, access, answer };
+}
+
+/** A form on the page `from` that manages its own transaction, if it has one. */
+export function post(
+  from: ConsoleRoute,
+  name: string,
+  access: ConsoleAccess,
+  answer: ConsoleRoute["answer"],
+): ConsoleRoute {
+  return { method: "POST", path: `${from.path}/${name}`, access, answer, from };
+}
+
+/** Makes a change once, however often its form is posted. It leads back to `from`, or to the address that `run` gives. */
+export function saveOnce(from: ConsoleRoute, visit: Visit, run: (work: Work) => Promise<unknown>): Promise<string> {
+  const sent = Object.entries(visit.body).map(([name, value]) => [
+    name,
+    Buffer.isBuffer(value) ? hash("sha256", value) : value,
+  ]);
+  // Each rendering of a form has a `_key` of its own, so only a true repeat has the same digest.
+  const key = hash("sha256", JSON.stringify([visit.path, sent]));
+  return transact(visit.scope.platform, (work) =>
+    once(work, { userId: visit.viewer.id, key, request: key }, async () => {
+      const next = await run(work);
+      return `${typeof next === "string" ? next : from.path.replace(":id", visit.id)}?saved=1`;
+    }),
+  );
+}
+
+/** A form on the page `from` that makes one change. */
+export function change<Schema extends z.ZodType>(
+  from: ConsoleRoute,
+  name: string,
+  access: ConsoleAccess,
+  schema: Schema,
+  run: (work: Work, form: z.output<Schema>, visit: Visit) => Promise<unknown>,
+): ConsoleRoute {
+  return post(from, name, access, (visit) => {
+    const form = parseForm(schema, visit);
+    return saveOnce(from, visit, (work) => run(work, form, visit));
+  });
+}
