@@ -58,7 +58,12 @@ async function turnAway(work: Work, order: OrderRow, paymentId: string, amountFe
   await notify(work, order.userId, key, { amount: formatYuan(amountFen) }, { screen: "orders" });
 }
 
-const ALREADY_PAID = new Set(["outing_has_table", "already_member", "request_not_open"]);
+async function isPaidAlready({ db }: Work, { kind, userId, subject, outingId }: OrderRow): Promise<boolean> {
+  const paid = db.selectFrom("orders").select("id").where("subject", "=", subject).where("state", "=", "paid");
+  // Anyone in the party may have paid a request. Everything else is the buyer's own.
+  const theirs = kind === "billPayment" ? paid.where("outingId", "=", outingId) : paid.where("userId", "=", userId);
+  return (await theirs.executeTakeFirst()) !== undefined;
+}
 
 async function applyCharge(work: Work, order: OrderRow, { chargeRef, amountFen }: Charge): Promise<void> {
   const payment = await work.db
@@ -83,7 +88,7 @@ async function applyCharge(work: Work, order: OrderRow, { chargeRef, amountFen }
     returnedFen: order.faceFen,
     checkAt: null,
   });
-  await turnAway(work, order, payment.id, amountFen, ALREADY_PAID.has(refusal.code) ? "secondCharge" : "late");
+  await turnAway(work, order, payment.id, amountFen, (await isPaidAlready(work, order)) ? "secondCharge" : "late");
 }
 
 /** Takes the provider's word on an order. Any word can come twice, late or out of order. */
