@@ -2,15 +2,17 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from "preact";
 import { Document } from "../../../platform/http/page";
+import { SIGN_IN_PATH } from "../access";
 import { Form, useVisit } from "./Form";
 import { CONSOLE_STYLE } from "./style";
 
 export type Link = [href: string, label: string];
 
 function LanguageLink() {
-  const { t, refused, path, reply } = useVisit();
-  const here = refused || reply.request.method === "POST" ? "/console" : path;
-  return <a href={`${here}?lang=${t("zh", "en")}`}>{t("中文", "English")}</a>;
+  const { t, path, query, reply, signedIn } = useVisit();
+  const here = reply.request.method === "POST" ? (signedIn ? "/console" : SIGN_IN_PATH) : path;
+  const search = new URLSearchParams({ ...(query.night && { night: query.night }), lang: t("zh", "en") });
+  return <a href={`${here}?${search}`}>{t("中文", "English")}</a>;
 }
 
 function Sections() {

@@ -4,7 +4,7 @@ import type { FastifyReply } from "fastify";
 import type { VNode } from "preact";
 import type { z } from "zod";
 import { once } from "../../../platform/http/idempotency";
-import { transact, type Scope, type Work } from "../../../platform/scope";
+import type { Scope, Work } from "../../../platform/scope";
 import type { Viewer } from "../../../platform/viewer";
 import { parseForm } from "./typed";
 
@@ -66,12 +66,10 @@ export function saveOnce(from: ConsoleRoute, visit: Visit, run: (work: Work) => 
   ]);
   // Each rendering of a form has a `_key` of its own, so only a true repeat has the same digest.
   const key = hash("sha256", JSON.stringify([visit.path, sent]));
-  return transact(visit.scope.platform, (work) =>
-    once(work, { userId: visit.viewer.id, key, request: key }, async () => {
-      const next = await run(work);
-      return `${typeof next === "string" ? next : from.path.replace(":id", visit.id)}?saved=1`;
-    }),
-  );
+  return once(visit.scope.platform, { userId: visit.viewer.id, key, request: key }, async (work) => {
+    const next = await run(work);
+    return `${typeof next === "string" ? next : from.path.replace(":id", visit.id)}?saved=1`;
+  });
 }
 
 /** A form on the page `from` that makes one change. */
