@@ -11,7 +11,11 @@ subscribe("fastify.initialization", ({ fastify }) =>
   ),
 );
 
-const world = await testServer();
+const world = await testServer({
+  APP_ID: "example.app",
+  APPLE_TEAM_ID: "ABCDE12345",
+  ANDROID_CERT_SHA256: Array(32).fill("AB").join(":"),
+});
 const { calls, socketCalls, host } = await everyRoute(world);
 const callers = {
   stranger: world,

@@ -2,14 +2,14 @@ import type { EventFilters } from "@nightlife/contract";
 import { sql } from "kysely";
 import { idCursor, toPage, type PageQuery } from "../../platform/paging";
 import type { Scope } from "../../platform/scope";
-import { onSaleAt, selectListed, toListed } from "./listed";
+import { onSaleAt, selectListed, toListed, upcomingAt } from "./listed";
 import { hasWords, inCity } from "./search";
 
 const searchable = sql`concat_ws(' ', events.title, venues.name,
-  (select string_agg(performer ->> 'name', ' ') from jsonb_array_elements(events.performers) performer))`;
+  translate(jsonb_path_query_array(events.performers, '$[*].name')::text, '[]",', ''))`;
 
 export async function listEvents(scope: Scope, viewerId: string, { city, date, q, ...page }: EventFilters & PageQuery) {
-  let query = selectListed(scope, viewerId).where(onSaleAt(scope.now));
+  let query = selectListed(scope, viewerId).where(upcomingAt(scope.now));
   if (city) query = query.where(inCity(city));
   if (date) query = query.where("events.night", "=", date);
   if (q) query = query.where(hasWords(searchable, q));
@@ -27,11 +27,8 @@ export async function listEvents(scope: Scope, viewerId: string, { city, date, q
 }
 
 export function getEventChoices({ db, now }: Scope) {
-  return db
-    .selectFrom("events")
-    .innerJoin("venues", "venues.id", "events.venueId")
-    .select(sql<string[]>`coalesce(array_agg(distinct venues.city order by venues.city), '{}')`.as("cities"))
-    .select(sql<string[]>`coalesce(array_agg(distinct events.night order by events.night), '{}')`.as("nights"))
-    .where(onSaleAt(now))
-    .executeTakeFirstOrThrow();
+  const cities = sql<string[]>`array(
+    select distinct city from venues where exists (select from events where venue_id = venues.id and ${onSaleAt(now)} offset 0) order by city)`;
+  const nights = sql<string[]>`array(select night from events where ${onSaleAt(now)} group by night order by night)`;
+  return db.selectNoFrom([cities.as("cities"), nights.as("nights")]).executeTakeFirstOrThrow();
 }

@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from "kysely";
 import type { Scope } from "../../platform/scope";
 import type { Viewer } from "../../platform/viewer";
 import { onSaleAt, selectListed, toListed } from "./listed";
@@ -7,13 +8,16 @@ const HOT_EVENTS = 10;
 
 /** The most popular events on sale, those of the viewer's city first. */
 export async function listHotEvents(scope: Scope, viewer: Pick<Viewer, "id" | "city">) {
-  const rows = await selectListed(scope, viewer.id)
-    .where(onSaleAt(scope.now))
-    .orderBy(inCity(viewer.city), "desc")
-    .orderBy("events.hotScore", "desc")
-    .orderBy("events.startsAt")
-    .orderBy("events.id")
-    .limit(HOT_EVENTS)
-    .execute();
-  return toListed(scope, rows);
+  const hottest = (where: RawBuilder<boolean>, count: number) =>
+    selectListed(scope, viewer.id)
+      .where(onSaleAt(scope.now))
+      .where(where)
+      .orderBy("events.hotScore", "desc")
+      .orderBy("events.startsAt")
+      .orderBy("events.id")
+      .limit(count)
+      .execute();
+  const local = await hottest(inCity(viewer.city), HOT_EVENTS);
+  const others = await hottest(sql`not ${inCity(viewer.city)}`, HOT_EVENTS - local.length);
+  return toListed(scope, [...local, ...others]);
 }

@@ -10,5 +10,8 @@ export const migrations = {
       event_id uuid primary key references events,
       boost integer not null check (boost >= 0)
     );
+    create index on events (starts_at) where status = 'onSale';
+    create index on events (ends_at) include (starts_at) where status = 'onSale';
+    create index on events (hot_score desc) where status = 'onSale';
   `,
 };

@@ -4,8 +4,12 @@ const fold = (typed: string) => typed.normalize("NFKC").toLowerCase();
 
 /** `text` in the form of `folded`. SQL's `lower` knows only ASCII in some locales, so other capitals are spelt out. */
 function foldLike(text: RawBuilder<unknown>, folded: string) {
-  const letters = [...new Set(folded)].filter((letter) => letter.toUpperCase().length === letter.length).join("");
-  return sql`translate(lower(normalize(${text}, nfkc)), ${letters.toUpperCase()}, ${letters})`;
+  const hasCapital = (letter: string) =>
+    letter.toUpperCase() !== letter && letter.toUpperCase().length === letter.length;
+  const letters = [...new Set(folded)].filter((letter) => letter > "z" && hasCapital(letter)).join("");
+  // Checking is several times quicker than normalising, and most text needs none.
+  const lowered = sql`lower(case when ${text} is nfkc normalized then ${text} else normalize(${text}, nfkc) end)`;
+  return letters ? sql`translate(${lowered}, ${letters.toUpperCase()}, ${letters})` : lowered;
 }
 
 /** Every typed word is somewhere in `text`, whatever its case or width. No character is a wildcard. */
@@ -15,5 +19,6 @@ export function hasWords(text: RawBuilder<unknown>, typed: string) {
   return sql<boolean>`${foldLike(text, folded)} like all(${patterns}::text[])`;
 }
 
-/** For a query that has `venues`. People type their city, so case and width don't count. */
-export const inCity = (city: string) => sql<boolean>`${foldLike(sql`venues.city`, fold(city))} = ${fold(city)}`;
+/** For a query that has `events`. People type their city, so case and width don't count. */
+export const inCity = (city: string) =>
+  sql<boolean>`(events.venue_id in (select id from venues where ${foldLike(sql`venues.city`, fold(city))} = ${fold(city)}))`;

@@ -1,8 +1,8 @@
 import type { OutingFilters } from "@nightlife/contract";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import { idCursor, toPage, type PageQuery } from "../../platform/paging";
 import type { Scope } from "../../platform/scope";
-import { onSaleAt } from "../catalogue/listed";
+import { upcomingAt } from "../catalogue/listed";
 import { hasWords, inCity } from "../catalogue/search";
 import { notBlocked } from "../moderation/blocks";
 import { selectOutings, toSummaries } from "../outings/summaries";
@@ -15,37 +15,57 @@ const seatsLeftAt = (now: Date) => sql<number>`greatest(0, least(outings.max_peo
 const shareFen = sql<number>`case when outings.shares_enabled
   then (bookings.deposit_fen + bookings.capacity - 1) / bookings.capacity else 0 end`;
 
-const SORT_KEYS = {
-  soonest: sql`events.starts_at, outings.id`,
-  featured: sql`not hosts.is_featured_host, events.starts_at, outings.id`,
-};
+const SOONEST = sql`events.starts_at, outings.id`;
 
-/** A page of the outings that this viewer may browse, in three queries. */
-export async function listPublicOutings(scope: Scope, viewerId: string, asked: OutingFilters & PageQuery) {
-  const { city, date, q, minSeats, maxShareFen, eventId, initiatorId, order = "soonest" } = asked;
-  let query = selectOutings(scope)
-    .innerJoin("users as hosts", "hosts.id", "outings.initiatorId")
+/** The ids of those that match, soonest first. PostgreSQL drops the left joins that no filter uses. */
+function matching({ db, now }: Scope, viewerId: string, asked: OutingFilters) {
+  const { city, date, q, minSeats, maxShareFen, eventId, initiatorId } = asked;
+  let query = db
+    .selectFrom("events")
+    .innerJoin("outings", "outings.eventId", "events.id")
+    .leftJoin("users as hosts", "hosts.id", "outings.initiatorId")
+    .leftJoin("venues", "venues.id", "events.venueId")
+    .leftJoin("bookings", "bookings.id", "outings.bookingId")
+    .select("outings.id")
     .where(sql<boolean>`outings.visibility = 'public' and outings.phase = 'open'`)
-    .where(onSaleAt(scope.now))
+    .where(upcomingAt(now))
     .where(notBlocked(viewerId, "outings.initiatorId"));
   if (city) query = query.where(inCity(city));
   if (date) query = query.where("events.night", "=", date);
   if (q) query = query.where(hasWords(searchable, q));
-  if (minSeats) query = query.where(seatsLeftAt(scope.now), ">=", minSeats);
+  if (minSeats) query = query.where(seatsLeftAt(now), ">=", minSeats);
   if (maxShareFen !== undefined) query = query.where(shareFen, "<=", maxShareFen);
   if (eventId) query = query.where("outings.eventId", "=", eventId);
   if (initiatorId) query = query.where("outings.initiatorId", "=", initiatorId);
+  return query.orderBy(SOONEST);
+}
 
-  const sortKey = SORT_KEYS[order];
+/** A page of the outings that this viewer may browse, in three queries. */
+export async function listPublicOutings(scope: Scope, viewerId: string, asked: OutingFilters & PageQuery) {
   const after = idCursor(asked);
-  if (after) {
-    query = query.where(sql<boolean>`(${sortKey}) > (select ${sortKey} from outings
-      join events on events.id = outings.event_id join users hosts on hosts.id = outings.initiator_id
-      where outings.id = ${after})`);
-  }
-  const rows = await query
-    .orderBy(sortKey)
-    .limit(asked.limit + 1)
+  const ofCursor = (columns: RawBuilder<unknown>) => sql`(select ${columns} from outings
+    join events on events.id = outings.event_id join users hosts on hosts.id = outings.initiator_id where outings.id = ${after})`;
+  const pastCursor = after ? sql<boolean>`(${SOONEST}) > ${ofCursor(SOONEST)}` : sql<boolean>`true`;
+  const cursorIsFeatured = after ? ofCursor(sql`hosts.is_featured_host`) : sql`true`;
+
+  // Each run walks the events in order of start and stops at a page, however many outings there are.
+  const run = (where: RawBuilder<unknown>) =>
+    sql`array(${matching(scope, viewerId, asked)
+      .where(sql<boolean>`(${where})`)
+      .limit(sql.lit(asked.limit + 1))})`;
+  const featured = sql`hosts.is_featured_host and ${cursorIsFeatured} and ${pastCursor}`;
+  const others = sql`not hosts.is_featured_host and (${cursorIsFeatured} or ${pastCursor})`;
+  const ids = asked.order === "featured" ? sql`${run(featured)} || ${run(others)}` : run(pastCursor);
+
+  const rows = await selectOutings(scope)
+    .innerJoin(
+      sql<{ id: string; place: number }>`unnest((${ids})[:${sql.lit(asked.limit + 1)}]) with ordinality`.as<"page">(
+        sql`page(id, place)`,
+      ),
+      "page.id",
+      "outings.id",
+    )
+    .orderBy("page.place")
     .execute();
   const { items, nextCursor } = toPage(rows, asked, ({ id }) => id);
   return { items: await toSummaries(scope, viewerId, items), nextCursor };

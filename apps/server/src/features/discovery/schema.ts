@@ -2,5 +2,6 @@ export const migrations = {
   "1400-discovery": `
     create index listed_by_event on outings (event_id, id) where visibility = 'public' and phase = 'open';
     create index listed_by_initiator on outings (initiator_id) where visibility = 'public' and phase = 'open';
+    create index featured_hosts on users (id) where is_featured_host;
   `,
 };

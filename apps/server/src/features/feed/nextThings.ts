@@ -18,7 +18,10 @@ const URGENCY: Served["kind"][] = ["tableHold", "seatHold", "pass", "ticket", "r
 
 async function atTables(scope: Scope, userId: string): Promise<Found[]> {
   const { now } = scope;
-  const rows = await selectMyOutings(scope, userId).where("outings.phase", "=", "open").execute();
+  const rows = await selectMyOutings(scope, userId)
+    .where("outings.phase", "=", "open")
+    .where((eb) => eb("events.startsAt", "<=", addHours(now, HOURS_AHEAD)).or("bookings.state", "=", "held"))
+    .execute();
   // Tonight's bill comes before one left over from last night.
   rows.sort((a, b) => Number(a.endsAt <= now) - Number(b.endsAt <= now));
   return rows.flatMap((row): Found[] => {

@@ -10,6 +10,8 @@ for (const type of Object.values(NUMBER_TYPES)) pg.types.setTypeParser(type, Num
 export function createDriver(connectionString: string, max: number): pg.Pool {
   const driver = new pg.Pool({
     connectionString,
+    // Compiling a query takes longer than any of ours runs.
+    options: "-c jit=off",
     max,
     pipeline: true,
     connectionTimeoutMillis: 10_000,

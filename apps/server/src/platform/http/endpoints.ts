@@ -7,6 +7,7 @@ import { scopeOf, transact, type Platform, type Scope, type Work } from "../scop
 import { requireAccess, type Viewer } from "../viewer";
 import { parseInput } from "./errors";
 import { once } from "./idempotency";
+import { serialise } from "./serialise";
 
 type Parsed<R, Key extends string> = R extends Record<Key, infer Schema> ? z.output<Schema> : undefined;
 
@@ -30,21 +31,18 @@ export type Endpoint = {
   answer(platform: Platform, call: Call<Route>): Promise<string>;
 };
 
-// Encoding through the contract also drops every field that it doesn't name.
-const serialise = (route: Route, answer: unknown) => JSON.stringify(z.encode(route.response, answer));
-
 /** Serves a route outside any transaction. */
 export function read<R extends Route>(route: R, handle: Handler<R, Scope>): Endpoint {
   return {
     route,
-    answer: async (platform, call) => serialise(route, await handle(scopeOf(platform), call as Call<R>)),
+    answer: async (platform, call) => serialise(route.response, await handle(scopeOf(platform), call as Call<R>)),
   };
 }
 
 /** Serves a route in one transaction, once for each Idempotency-Key. */
 export function write<R extends Route>(route: R, handle: Handler<R, Work>): Endpoint {
   const answer: Endpoint["answer"] = (platform, call) => {
-    const run = async (work: Work) => serialise(route, await handle(work, call as Call<R>));
+    const run = async (work: Work) => serialise(route.response, await handle(work, call as Call<R>));
     const { viewer, idempotencyKey: key, request, body } = call;
     if (!viewer || !key) return transact(platform, run);
     return once(platform, { userId: viewer.id, key, request: JSON.stringify([route.method, request.url, body]) }, run);
