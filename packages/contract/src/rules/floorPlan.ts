@@ -49,6 +49,6 @@ export function floorPlanFor(layout: Layout | null, tableLabels: string[], seatL
         height: TABLE.size,
       })),
     ],
-    seats: [...seats.placed, ...seatGrid.cells.map((cell) => ({ ...cell, size: SEAT.size }))],
+    seats: [...seats.placed, ...seatGrid.cells.map(({ label, x, y }) => ({ label, x, y, size: SEAT.size }))],
   };
 }

@@ -12,13 +12,21 @@ function foldLike(text: RawBuilder<unknown>, folded: string) {
   return letters ? sql`translate(${lowered}, ${letters.toUpperCase()}, ${letters})` : lowered;
 }
 
+/**
+ * A filter that PostgreSQL has no statistics for. It would guess that hardly any row passes, and so read and sort them
+ * all. Wrapped, it guesses half, and walks the list's index until the page is full.
+ */
+export const likelyMet = (condition: RawBuilder<unknown>) => sql<boolean>`coalesce(${condition}, false)`;
+
 /** Every typed word is somewhere in `text`, whatever its case or width. No character is a wildcard. */
 export function hasWords(text: RawBuilder<unknown>, typed: string) {
   const folded = fold(typed);
   const patterns = folded.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`);
-  return sql<boolean>`${foldLike(text, folded)} like all(${patterns}::text[])`;
+  return likelyMet(sql`${foldLike(text, folded)} like all(${patterns}::text[])`);
 }
 
 /** For a query that has `events`. People type their city, so case and width don't count. */
 export const inCity = (city: string) =>
-  sql<boolean>`(events.venue_id in (select id from venues where ${foldLike(sql`venues.city`, fold(city))} = ${fold(city)}))`;
+  likelyMet(
+    sql`events.venue_id in (select id from venues where ${foldLike(sql`venues.city`, fold(city))} = ${fold(city)})`,
+  );

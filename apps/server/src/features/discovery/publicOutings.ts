@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from "kysely";
 import { idCursor, toPage, type PageQuery } from "../../platform/paging";
 import type { Scope } from "../../platform/scope";
 import { upcomingAt } from "../catalogue/listed";
-import { hasWords, inCity } from "../catalogue/search";
+import { hasWords, inCity, likelyMet } from "../catalogue/search";
 import { notBlocked } from "../moderation/blocks";
 import { selectOutings, toSummaries } from "../outings/summaries";
 
@@ -33,8 +33,8 @@ function matching({ db, now }: Scope, viewerId: string, asked: OutingFilters) {
   if (city) query = query.where(inCity(city));
   if (date) query = query.where("events.night", "=", date);
   if (q) query = query.where(hasWords(searchable, q));
-  if (minSeats) query = query.where(seatsLeftAt(now), ">=", minSeats);
-  if (maxShareFen !== undefined) query = query.where(shareFen, "<=", maxShareFen);
+  if (minSeats) query = query.where(likelyMet(sql`${seatsLeftAt(now)} >= ${minSeats}`));
+  if (maxShareFen !== undefined) query = query.where(likelyMet(sql`${shareFen} <= ${maxShareFen}`));
   if (eventId) query = query.where("outings.eventId", "=", eventId);
   if (initiatorId) query = query.where("outings.initiatorId", "=", initiatorId);
   return query.orderBy(SOONEST);
