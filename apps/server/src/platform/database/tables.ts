@@ -21,8 +21,11 @@ export type Json<Value> = ColumnType<
   null extends Value ? string | null : string
 >;
 
-/** For `where(column, "=", anyOf(ids))`: one statement whatever the count, none included. */
-export const anyOf = (ids: Iterable<string>) => sql<string>`any(${[...new Set(ids)]}::uuid[])`;
+/** For `where(column, "=", anyOf(ids))`, with any number of ids. PostgreSQL plans a list anew each time, so one id goes alone. */
+export function anyOf(ids: Iterable<string>) {
+  const distinct = [...new Set(ids)];
+  return distinct.length === 1 ? sql<string>`${distinct[0]}::uuid` : sql<string>`any(${distinct}::uuid[])`;
+}
 
 export const platformMigrations = {
   "0001-platform": `
