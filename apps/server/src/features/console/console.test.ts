@@ -138,6 +138,7 @@ test.each([
   ["a clean file", "label,capacity,minimum spend,deposit\nA1,4,3000.50,1000\n"],
   ["semicolons", 'Prices, Saturday\nDEPOSIT;Label;Min. Spend (¥);Capacity\n;;;\n1000;"A1";3000,50;4\n'],
   ["pasted rows", CHINESE],
+  ["rows above a total", `${CHINESE}1,000\t合计\t3000.50\t4`],
   ["UTF-16", Buffer.from(`\ufeff${CHINESE}`, "utf16le")],
   [
     "GBK",

@@ -54,6 +54,9 @@ const bareHeader = (cell: string) =>
     .replace(/\(.*?\)|\[.*?\]|\P{L}/gu, "")
     .replace(/(元|yuan|rmb|cny)$/, "");
 
+const isTotalRow = (cells: string[]) =>
+  cells.some((cell) => /^((sub|grand )?total|合计|总计|小计)[:：]?$/i.test(cell.trim()));
+
 function findHeader(columns: [string, SheetColumn][], records: string[][], language: Language) {
   const missingFrom = (cells: string[]) =>
     columns.filter(([, { headers, optional }]) => !optional && !cells.some((cell) => headers.test(bareHeader(cell))));
@@ -85,7 +88,7 @@ export function readSheet<Row>(kind: SheetKind<Row>, text: string, language: Lan
   const filled = records
     .map((cells, index) => ({ cells, row: index + 1 }))
     .slice(header.index + 1)
-    .filter(({ cells }) => cells.some((cell) => cell.trim()));
+    .filter(({ cells }) => cells.some((cell) => cell.trim()) && !isTotalRow(cells));
   if (filled.length === 0 || filled.length > kind.maxRows) refuse("sheet_size", { max: kind.maxRows }, FIELD);
 
   const names = new Set<string>();
