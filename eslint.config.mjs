@@ -28,7 +28,11 @@ const forbidImports = (files, regex, message) => ({
 
 export default defineConfig(
   globalIgnores(["**/dist", "**/.expo", "**/.cache", ".data", "test-results", "playwright-report"]),
-  { files: ["apps/mobile/**"], extends: [expo], rules: { "import/no-unresolved": "off", "import/namespace": "off" } },
+  {
+    files: ["apps/mobile/**"],
+    extends: [expo],
+    rules: { "import/no-unresolved": "off", "import/namespace": "off", "import/no-named-as-default-member": "off" },
+  },
   { ignores: ["apps/mobile/**"], extends: [typescript.configs.strict] },
   {
     files: ["**/*.{ts,tsx}"],
