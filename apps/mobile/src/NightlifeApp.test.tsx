@@ -44,6 +44,12 @@ test("an invite link survives sign-in and profile setup, and every linked page h
 
   act(() => go.open({ screen: "bill", id: "two" }));
   await expectPath("/outings/two/bill");
+  act(() => go.to("Result", { orderId: "three" }));
+  openLink("nightlife://result/three");
+  await expectPath("/result/three");
+  act(go.back);
+  await expectPath("/outings/two/bill");
+
   act(() => go.to("Me"));
   await expectPath("/me");
 });

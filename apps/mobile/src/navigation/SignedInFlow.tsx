@@ -12,7 +12,7 @@ import { palettes } from "../constants/tokens";
 import { useColors } from "../hooks/useColors";
 import { useSession } from "../services/api/session";
 import { holdSocketOpen } from "../services/realtime/socket";
-import { navigationRoot } from "./go";
+import { isShowing, navigationRoot } from "./go";
 import { homeTabOf, pathOfState, stateOfPath } from "./links";
 import { preloadPages } from "./PageHost";
 import { tabNameOf } from "./params";
@@ -29,8 +29,15 @@ const FONTS = {
   heavy: { fontFamily: "System", fontWeight: "700" },
 } as const;
 
+// Android also reports the pay page's return as a link, though that order's result is open, perhaps in another tab.
+function leadsElsewhere(url: string) {
+  const [, orderId] = /^nightlife:\/\/result\/([\w-]+)/.exec(url) ?? [];
+  return !orderId || !isShowing("Result", { orderId });
+}
+
 const linkingOptions = (): LinkingOptions<ParamListBase> => ({
   prefixes: ["nightlife://", createURL("/"), SERVER_URL],
+  filter: leadsElsewhere,
   getStateFromPath: stateOfPath,
   getPathFromState: pathOfState,
   // A link that arrives while the app is open adds to its tab's stack, and resets nothing.

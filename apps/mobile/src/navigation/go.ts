@@ -9,10 +9,15 @@ import { isTabPage, tabNameOf, type PageName, type PageTarget } from "./params";
 
 export const navigationRoot = createNavigationContainerRef<ParamListBase>();
 
+export function isShowing(name: string, params?: object) {
+  const current = navigationRoot.isReady() ? navigationRoot.getCurrentRoute() : undefined;
+  return current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);
+}
+
 function openPage(name: PageName, params?: object) {
-  const current = navigationRoot.getCurrentRoute();
   // A double tap opens one page.
-  if (current?.name === name && JSON.stringify(current.params) === JSON.stringify(params)) return;
+  if (isShowing(name, params)) return;
+  const current = navigationRoot.getCurrentRoute();
   if (!isTabPage(name)) return navigationRoot.dispatch(StackActions.push(name, params));
   if (current && !isTabPage(current.name)) navigationRoot.dispatch(StackActions.popToTop());
   navigationRoot.dispatch(CommonActions.navigate(tabNameOf(name), { screen: name, pop: true }));
@@ -56,5 +61,3 @@ export const go = {
     openPage(...targets[screen]);
   },
 };
-
-export const useGo = () => go;

@@ -8,6 +8,8 @@ export type CheckoutParams = {
   seatIds?: string;
   tierId?: string;
   qty?: number;
+  /** Another try after a failed payment brings its coupon along. */
+  couponId?: string;
 };
 
 /** Every page, with its params. Any tab's stack can show any of them. */

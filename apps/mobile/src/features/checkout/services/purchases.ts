@@ -1,14 +1,11 @@
 import { purchase as purchaseSchema, type Purchase } from "@nightlife/contract";
 import type { CheckoutParams } from "../../../navigation/params";
 
-/** Another try after a failed payment brings its coupon along. */
-export type CheckoutProps = CheckoutParams & { couponId?: string };
-
 /** Undefined for a link that names nothing to buy. */
 export const purchaseOf = ({ seatIds, ...params }: CheckoutParams): Purchase | undefined =>
   purchaseSchema.safeParse({ ...params, ...(seatIds && { seatIds: seatIds.split(",") }) }).data;
 
-export function paramsOf(purchase: Purchase, couponId: string | null): CheckoutProps {
+export function paramsOf(purchase: Purchase, couponId: string | null): CheckoutParams {
   const coupon = couponId ? { couponId } : {};
   if (purchase.kind !== "ticket") return { ...purchase, ...coupon };
   const { seatIds, ...rest } = purchase;
