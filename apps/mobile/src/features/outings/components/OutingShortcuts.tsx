@@ -10,6 +10,9 @@ import { themedStyles } from "../../../hooks";
 import { go } from "../../../navigation";
 import { hasLockedTable } from "../services/standing";
 
+// Beyond this, a word is wider than a quarter of a small phone.
+const TILE_TEXT_SCALE = 1.25;
+
 type OutingShortcutsProps = { outing: Outing };
 
 export function OutingShortcuts({ outing }: OutingShortcutsProps) {
@@ -21,7 +24,7 @@ export function OutingShortcuts({ outing }: OutingShortcutsProps) {
   const shortcuts = [
     !!threadId && { label: t("links.chat"), icon: MessageCircle, open: () => go.to("Thread", { threadId }) },
     !!managerThreadId && {
-      label: t("links.managerChat"),
+      label: t(viewer.role === "manager" ? "links.guestChat" : "links.managerChat"),
       icon: ConciergeBell,
       open: () => go.to("Thread", { threadId: managerThreadId }),
     },
@@ -36,7 +39,7 @@ export function OutingShortcuts({ outing }: OutingShortcutsProps) {
       {shortcuts.map(({ label, icon, open }) => (
         <Tappable key={label} onPress={open} style={[styles.tile, shortcuts.length === 1 && styles.wide]}>
           <Icon icon={icon} color="accentInk" />
-          <Text variant="caption" bold center>
+          <Text variant="caption" bold center maxFontSizeMultiplier={TILE_TEXT_SCALE}>
             {label}
           </Text>
         </Tappable>
