@@ -12,6 +12,8 @@ export const floorTable = z.object({
   event: eventSummary,
   /** An event that is running is tonight's, whichever night it began on. */
   period: z.enum(["tonight", "earlier", "coming"]),
+  /** By the server's clock, which a phone that restarts with no signal doesn't know. */
+  started: z.boolean(),
   bookingState,
   initiator: person,
   partySize: z.int(),

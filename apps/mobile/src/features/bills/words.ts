@@ -28,7 +28,7 @@ export const billsWords = defineWords({
       back: "Coming back to you",
       square: "You're all square. Your night came to",
       note: "Your whole night is {{night}}, and you have paid {{paid}}.",
-      paid: "Paid {{paid}} of {{night}}",
+      paid: "Whole night {{night}}, paid {{paid}}",
       getsBack: "Gets money back",
     },
     item: {

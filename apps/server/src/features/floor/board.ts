@@ -65,6 +65,7 @@ export async function getBoard(scope: Scope, viewer: Actor) {
     ...row,
     event: eventOf(row.eventId),
     period: periodOf(eventOf(row.eventId), scope.now),
+    started: eventOf(row.eventId).startsAt <= scope.now,
     initiator: personOf(row.initiatorId),
     manager: row.managerId ? personOf(row.managerId) : null,
     mine: row.managerId === viewer.id,

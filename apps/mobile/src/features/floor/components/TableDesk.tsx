@@ -28,7 +28,7 @@ export function TableDesk({ table }: { table: FloorTable }) {
   const me = useMe();
   const dates = useDates();
   const { outingId, event, mine, manager, threadId } = table;
-  const started = useServerNow() >= Date.parse(event.startsAt);
+  const started = useServerNow() >= Date.parse(event.startsAt) || table.started;
   const unsent = useUnsentItems(outingId);
   const [sheet, setSheet] = useState<"add" | "handOver" | "reopen">();
   const close = () => setSheet(undefined);
