@@ -4,12 +4,12 @@ import type { Scope } from "../../platform/scope";
 import { listMembers } from "../outings/records";
 import type { OutingRecord } from "../outings/summaries";
 
-/** Where nobody came or the night was called off, the whole bill is the deposit that the venue kept. */
-function tableTermsOf({ paidBooking, state, ending, depositForfeited }: OutingRecord) {
+/** Where nobody came or the night was called off, the whole bill is the deposit kept, and it is the initiator's. */
+function termsOf({ paidBooking, state, ending, depositForfeited, shareDeposit, capFen }: OutingRecord) {
   const { minSpendFen = 0, depositFen = 0 } = paidBooking?.table ?? {};
-  if (state !== "cancelled" && ending !== "noShow") return { minSpendFen, depositFen };
+  if (state !== "cancelled" && ending !== "noShow") return { minSpendFen, depositFen, shareDeposit, capFen };
   const keptFen = depositForfeited || ending === "noShow" ? depositFen : 0;
-  return { minSpendFen: keptFen, depositFen: keptFen };
+  return { minSpendFen: keptFen, depositFen: keptFen, shareDeposit: false, capFen };
 }
 
 /** The bill's arithmetic. What each member has paid is read from the ledger, and kept nowhere else. */
@@ -30,7 +30,7 @@ export async function loadFigures(scope: Scope, outing: OutingRecord) {
     .execute();
   const accountOf = (userId: string) => accounts.find((account) => account.userId === userId);
 
-  const terms = { ...tableTermsOf(outing), shareDeposit: outing.shareDeposit, capFen: outing.capFen };
+  const terms = termsOf(outing);
   const counts = ({ voided }: { voided: boolean }) => !voided && outing.state !== "cancelled";
   const items = allItems.filter(counts);
   const members = (await listMembers(scope, outing.id)).map(({ userId, role, leftOut, paysAgreedPart, ...agreed }) => ({

@@ -1,4 +1,5 @@
 import type { newReport, ReportKind } from "@nightlife/contract";
+import { sql } from "kysely";
 import type { z } from "zod";
 import { newId } from "../../platform/ids";
 import { idCursor, toPage, type PageQuery } from "../../platform/paging";
@@ -50,7 +51,8 @@ export async function fileReport(work: Work, reporterId: string, report: z.outpu
     .onConflict((conflict) =>
       conflict
         .columns(["targetId", "reporterId"])
-        .where("state", "=", "open")
+        // A literal: a prepared statement can't match a parameter to the partial index.
+        .where("state", "=", sql.lit("open" as const))
         .doUpdateSet({ reason: report.reason, note: report.note }),
     )
     .execute();
