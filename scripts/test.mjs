@@ -1,5 +1,6 @@
 // Sets up, then runs every check. Names given as arguments run only those; --no-skips fails on anything skipped.
-import { spawnSync } from "node:child_process";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import { delimiter, join } from "node:path";
@@ -15,8 +16,11 @@ const { values: flags, positionals: only } = parseArgs({
 await install();
 
 const PATH = join(root, "node_modules/.bin") + delimiter + process.env.PATH;
-const passes = (command, env = {}) =>
-  spawnSync(command, { cwd: root, stdio: "inherit", shell: true, env: { ...process.env, PATH, ...env } }).status === 0;
+async function passes(command, env = {}) {
+  const child = spawn(command, { cwd: root, stdio: "inherit", shell: true, env: { ...process.env, PATH, ...env } });
+  return (await once(child, "exit"))[0] === 0;
+}
+const allPass = async (...commands) => (await Promise.all(commands.map((command) => passes(command)))).every(Boolean);
 const workers = Math.min(4, availableParallelism());
 const skipped = [];
 
@@ -26,8 +30,8 @@ async function hasBrowser() {
 }
 
 const checks = {
-  lint: () => passes("prettier --check --log-level warn .") && passes("eslint . --max-warnings 0"),
-  types: () => passes("tsc -p apps/server") && passes("tsc -p apps/mobile"),
+  lint: () => allPass("prettier --check --log-level warn .", "eslint . --max-warnings 0"),
+  types: () => allPass("tsc -p apps/server", "tsc -p apps/mobile"),
   async server() {
     const { tsImport } = await import("tsx/esm/api");
     const { postgresPrograms } = await tsImport("../apps/server/src/testing/postgres.ts", import.meta.url);
