@@ -112,7 +112,7 @@ export const chatWords = defineWords({
     view: "查看",
     options: "消息选项",
     copy: "复制文字",
-    report: "举报或屏蔽",
+    report: "举报或拉黑",
     olderFailed: "更早的消息加载失败，点此重试",
     toLatest: "回到最新消息",
     replies: {

@@ -26,7 +26,7 @@ export function SavedRepliesSheet({ onPick, onClose }: SavedRepliesSheetProps) {
             {items.map(({ id, text }) => (
               <Row key={id ?? text} gap="xs">
                 <Column grow>
-                  <Card onPress={() => onPick(text)}>
+                  <Card role="button" onPress={() => onPick(text)}>
                     <Text>{text}</Text>
                   </Card>
                 </Column>
