@@ -8,8 +8,8 @@ test("check 10: membership", async ({ world, openApp }) => {
     body: { userId: ana.id, title: "Members' night", discountFen: 5_000, memberOnly: true, expiresAt },
   });
   const { id: tierId } = event.tiers.find(({ name }) => name === "General");
-  const buyWithCoupon = () => world.pay(ana, { kind: "ticket", tierId, qty: 1, couponId: coupon.id });
-  await expect(buyWithCoupon()).rejects.toMatchObject({ code: "coupon_members_only" });
+  const tooEarly = world.pay(ana, { kind: "ticket", tierId, qty: 1, couponId: coupon.id });
+  await expect(tooEarly).rejects.toMatchObject({ code: "coupon_members_only" });
 
   const second = await openApp(ana, "membership", { locale: "zh-CN", colorScheme: "dark", width: 360 });
   await second.getByRole("button", { name: "恢复购买" }).click();
@@ -28,7 +28,14 @@ test("check 10: membership", async ({ world, openApp }) => {
   await screenshot(page, "me-member");
   await page.getByRole("button", { name: "Coupons" }).click();
   await expect(page.getByText("Members' night")).toBeVisible();
-  expect(await buyWithCoupon()).toMatchObject({ state: "paid", amountFen: 25_000 });
+  await page.goto(`checkout?kind=ticket&tierId=${tierId}&qty=1`);
+  await page.getByRole("button", { name: /^Coupon/ }).click();
+  await page.getByRole("radio", { name: /Members' night/ }).click();
+  const pay = page.getByRole("button", { name: "Pay ¥250", exact: true });
+  await pay.click();
+  await page.waitForURL(/sandbox/);
+  await pay.click();
+  await expect(page.getByRole("heading", { name: "Your tickets are ready" })).toBeVisible();
 
   await second.getByRole("button", { name: "恢复购买" }).click();
   await expect(second.getByText("会员已恢复。")).toBeVisible();

@@ -56,7 +56,7 @@ export const profileWords = defineWords({
       Floor: "现场卡座",
       Door: "入口验票",
       MyOutings: "我的组局",
-      MyBookings: "我的订座",
+      MyBookings: "我的预订",
       MyRequests: "待付款项",
       MyTickets: "我的门票",
       Coupons: "优惠券",
