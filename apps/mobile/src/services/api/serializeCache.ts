@@ -4,15 +4,17 @@ import type { PersistedClient } from "@tanstack/react-query-persist-client";
 const MAX_CHARACTERS = 650_000;
 
 /** The newest answers that fit. One whose refetch failed is stored as the good answer that it still is. */
-export function serializeCache(stored: PersistedClient): string {
+export function serializeCache({ clientState, ...stamp }: PersistedClient): string {
   let characters = 0;
-  const queries = stored.clientState.queries
+  const queries = clientState.queries
     .map((query) => ({ ...query, state: { ...query.state, status: "success", error: null, fetchFailureReason: null } }))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => {
-      const total = characters + JSON.stringify(query).length;
+    .map((query) => JSON.stringify(query))
+    .filter((text) => {
+      const total = characters + text.length;
       if (total <= MAX_CHARACTERS) characters = total;
       return total <= MAX_CHARACTERS;
     });
-  return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
+  // Joining the measured texts saves serialising every answer a second time.
+  return `${JSON.stringify(stamp).slice(0, -1)},"clientState":{"mutations":[],"queries":[${queries.join(",")}]}}`;
 }
