@@ -13,7 +13,7 @@ const TAP_ZOOM = 2.5;
 const FLING_SECONDS = 0.2;
 const MOTION = { duration: MOTION_MS };
 
-type PhotoPagerProps = {
+export type PhotoPagerProps = {
   urls: string[];
   index: number;
   onIndex: (index: number) => void;

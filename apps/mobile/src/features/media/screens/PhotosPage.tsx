@@ -6,7 +6,6 @@ import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type LayoutRectangle } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton, Row, Text } from "../../../components/ui";
 import { space } from "../../../constants/tokens";
@@ -24,7 +23,7 @@ export function PhotosPage({ urls: given = [], index: first }: PageProps<"Photos
   const [stage, setStage] = useState<LayoutRectangle>();
 
   return (
-    <GestureHandlerRootView style={[styles.page, { paddingBottom: insets.bottom, paddingTop: insets.top }]}>
+    <View style={[styles.page, { paddingBottom: insets.bottom, paddingTop: insets.top }]}>
       <StatusBar style="light" />
       <Row style={styles.bar}>
         <IconButton icon={X} color="white" label={t("common:close")} onPress={go.back} />
@@ -53,7 +52,7 @@ export function PhotosPage({ urls: given = [], index: first }: PageProps<"Photos
           />
         </Row>
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
