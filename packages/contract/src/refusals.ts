@@ -2,14 +2,11 @@ import { commonRefusals } from "./core/refusal";
 import { accountRefusals } from "./features/accounts";
 import { billRefusals } from "./features/bills";
 import { bookingRefusals } from "./features/bookings";
-import { catalogueRefusals } from "./features/catalogue";
 import { chatRefusals } from "./features/chat";
 import { consoleRefusals } from "./features/console";
 import { couponRefusals } from "./features/coupons";
-import { discoveryRefusals } from "./features/discovery";
 import { eventRefusals } from "./features/events";
 import { feedRefusals } from "./features/feed";
-import { floorRefusals } from "./features/floor";
 import { hostedLoginRefusals } from "./features/hostedLogin";
 import { hostingRefusals } from "./features/hosting";
 import { mediaRefusals } from "./features/media";
@@ -17,7 +14,6 @@ import { membershipRefusals } from "./features/membership";
 import { moderationRefusals } from "./features/moderation";
 import { outingRefusals } from "./features/outings";
 import { paymentRefusals } from "./features/payments";
-import { pushRefusals } from "./features/push";
 import { ticketRefusals } from "./features/tickets";
 import { venueRefusals } from "./features/venues";
 
@@ -27,14 +23,11 @@ export const refusals = {
   ...accountRefusals,
   ...billRefusals,
   ...bookingRefusals,
-  ...catalogueRefusals,
   ...chatRefusals,
   ...consoleRefusals,
   ...couponRefusals,
-  ...discoveryRefusals,
   ...eventRefusals,
   ...feedRefusals,
-  ...floorRefusals,
   ...hostedLoginRefusals,
   ...hostingRefusals,
   ...mediaRefusals,
@@ -42,7 +35,6 @@ export const refusals = {
   ...moderationRefusals,
   ...outingRefusals,
   ...paymentRefusals,
-  ...pushRefusals,
   ...ticketRefusals,
   ...venueRefusals,
 };

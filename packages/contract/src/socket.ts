@@ -2,9 +2,6 @@ import type { z } from "zod";
 import { billServerEvents } from "./features/bills";
 import { bookingClientEvents, bookingServerEvents } from "./features/bookings";
 import { chatClientEvents, chatServerEvents } from "./features/chat";
-import { feedServerEvents } from "./features/feed";
-import { floorServerEvents } from "./features/floor";
-import { hostingServerEvents } from "./features/hosting";
 import { outingClientEvents, outingServerEvents } from "./features/outings";
 import { paymentServerEvents } from "./features/payments";
 
@@ -15,9 +12,6 @@ export const serverEvents = {
   ...billServerEvents,
   ...bookingServerEvents,
   ...chatServerEvents,
-  ...feedServerEvents,
-  ...floorServerEvents,
-  ...hostingServerEvents,
   ...outingServerEvents,
   ...paymentServerEvents,
 };

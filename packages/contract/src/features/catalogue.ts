@@ -81,6 +81,3 @@ export const catalogueRoutes = {
     response: eventBoost.extend({ hotScore: z.int() }),
   }),
 };
-
-export const catalogueRefusals = {};
-export const catalogueNotices = {};

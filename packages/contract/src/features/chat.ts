@@ -140,8 +140,6 @@ export const chatRefusals = {
   ),
 };
 
-export const chatNotices = {};
-
 const inThread = z.object({ threadId: id });
 
 export const chatClientEvents = {

@@ -55,5 +55,3 @@ export const consoleRefusals = {
   ),
   event_ends_first: refusal(422, "The end must come after the start.", "结束时间必须晚于开始时间。"),
 };
-
-export const consoleNotices = {};

@@ -25,6 +25,3 @@ export const discoveryRoutes = {
     response: pageOf(outingSummary),
   }),
 };
-
-export const discoveryRefusals = {};
-export const discoveryNotices = {};

@@ -138,6 +138,3 @@ export const feedRefusals = {
     "只能附带你发起的、尚未结束的公开组局。",
   ),
 };
-
-export const feedNotices = {};
-export const feedServerEvents = {};

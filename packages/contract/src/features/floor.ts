@@ -46,6 +46,3 @@ export const floorRoutes = {
     response: pageOf(person.extend({ openTables: z.int() })),
   }),
 };
-export const floorRefusals = {};
-export const floorNotices = {};
-export const floorServerEvents = {};

@@ -21,5 +21,3 @@ export const hostedLoginRoutes = {
 export const hostedLoginRefusals = {
   login_expired: refusal(401, "That sign-in has expired or was used. Start again.", "本次登录已失效，请重新登录。"),
 };
-
-export const hostedLoginNotices = {};

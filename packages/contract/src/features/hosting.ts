@@ -136,5 +136,3 @@ export const hostingNotices = {
   request_done_anotherRound: { en: "{name} has taken care of another round.", zh: "{name} 已安排再来一轮。" },
   request_done_birthday: { en: "{name} has arranged the birthday set-up.", zh: "{name} 已安排好生日布置。" },
 };
-
-export const hostingServerEvents = {};

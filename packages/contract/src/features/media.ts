@@ -54,5 +54,3 @@ export const mediaRefusals = {
   ),
   image_not_yours: refusal(422, "Use a picture that you uploaded yourself.", "请使用你自己上传的图片。"),
 };
-
-export const mediaNotices = {};

@@ -54,5 +54,3 @@ export const membershipRefusals = {
   ),
   store_not_accepted: refusal(422, "Memberships from this store aren't accepted here.", "暂不支持通过该商店开通会员。"),
 };
-
-export const membershipNotices = {};

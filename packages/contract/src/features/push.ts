@@ -23,6 +23,3 @@ export const pushRoutes = {
     response: done,
   }),
 };
-
-export const pushRefusals = {};
-export const pushNotices = {};

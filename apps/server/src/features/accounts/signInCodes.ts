@@ -31,7 +31,7 @@ export const deliverCode = job<{ phone: string; code: string; language: Language
 );
 
 /** Each code costs the operator a text message, so one address can't ask for many that nobody answers. */
-async function requireAddressWithinLimit({ db, platform }: Work, address: string | null) {
+async function requireAddressWithinLimit({ db, platform }: Work, address: string) {
   const limit = platform.config.perAddress?.codesPerHour;
   if (limit === undefined) return;
   const recent = db
@@ -42,7 +42,7 @@ async function requireAddressWithinLimit({ db, platform }: Work, address: string
   if ((await recent.limit(limit).execute()).length === limit) refuse("rate_limited", {}, "phone");
 }
 
-export async function sendCode(work: Work, typedPhone: string, language: Language, address: string | null = null) {
+export async function sendCode(work: Work, typedPhone: string, language: Language, address: string) {
   const { db, platform } = work;
   const phone = requirePhone(typedPhone);
   await requireAddressWithinLimit(work, address);

@@ -43,7 +43,8 @@ test("a file that can't be used is refused with its cause", async () => {
 
 test("the 61st upload in ten minutes is refused, for that person alone", async () => {
   const busy = await world.person();
-  await Promise.all(Array.from({ length: 60 }, () => upload(world, busy)));
+  const burst = await Promise.all(Array.from({ length: 70 }, () => outcomeOf(upload(world, busy))));
+  expect(burst.filter((outcome) => outcome === "ok")).toHaveLength(60);
   expect(await outcomeOf(upload(world, busy))).toBe("429 rate_limited");
   expect(await outcomeOf(upload(world, ana))).toBe("ok");
 });

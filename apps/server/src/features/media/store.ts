@@ -5,24 +5,44 @@ import { sql } from "kysely";
 import { newSecretCode } from "../../platform/ids";
 import { job } from "../../platform/jobs";
 import { refuse } from "../../platform/refusal";
-import type { Platform, Scope, Work } from "../../platform/scope";
+import { transact, type Platform, type Scope, type Work } from "../../platform/scope";
 import { providedTo, slot } from "../../platform/slots";
 import { renditionsOf } from "./renditions";
 
 const fileOf = ({ config }: Platform, url: string) => join(config.mediaDir, basename(url));
 const anyUrl = (urls: string[]) => sql<string>`any(${urls}::text[])`;
 
-/** Call it outside any transaction. A picture with no owner, such as a poster, outlives whoever uploaded it. */
-export async function storeImage(platform: Platform, ownerId: string | null, bytes: Buffer): Promise<StoredImage> {
+async function deleteFiles(platform: Platform, urls: string[]) {
+  for (const url of [...urls, ...urls.map(thumbUrlOf)]) await rm(fileOf(platform, url), { force: true });
+}
+
+/**
+ * Call it outside any transaction. A picture with no owner, such as a poster, outlives whoever uploaded it.
+ * `allow` runs in the transaction that records the picture, and may refuse it.
+ */
+export async function storeImage(
+  platform: Platform,
+  ownerId: string | null,
+  bytes: Buffer,
+  allow?: (work: Work) => Promise<void>,
+): Promise<StoredImage> {
   const { feed, thumb, ...look } = await renditionsOf(bytes);
   const url = `/media/${newSecretCode()}.jpg`;
   const thumbUrl = thumbUrlOf(url);
   await mkdir(platform.config.mediaDir, { recursive: true });
   await Promise.all([writeFile(fileOf(platform, url), feed), writeFile(fileOf(platform, thumbUrl), thumb)]);
-  await platform.db
-    .insertInto("images")
-    .values({ url, ownerId, ...look })
-    .execute();
+  try {
+    await transact(platform, async (work) => {
+      await allow?.(work);
+      await work.db
+        .insertInto("images")
+        .values({ url, ownerId, ...look })
+        .execute();
+    });
+  } catch (error) {
+    await deleteFiles(platform, [url]);
+    throw error;
+  }
   return { url, thumbUrl, ...look };
 }
 
@@ -50,9 +70,7 @@ export async function loadImages({ db }: Scope, urls: string[]): Promise<Map<str
 export const deleteImageFiles = job<{ urls: string[] }>(
   "delete-image-files",
   { retries: 10, keepMinutes: 7 * 24 * 60 },
-  async (platform, { urls }) => {
-    for (const url of [...urls, ...urls.map(thumbUrlOf)]) await rm(fileOf(platform, url), { force: true });
-  },
+  (platform, { urls }) => deleteFiles(platform, urls),
 );
 
 /** Says which of these pictures a venue shows. */

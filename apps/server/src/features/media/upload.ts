@@ -4,9 +4,12 @@ import { sql } from "kysely";
 import { refuse } from "../../platform/refusal";
 import type { Scope } from "../../platform/scope";
 import type { Viewer } from "../../platform/viewer";
+import { pinAccount } from "../accounts/users";
 import { storeImage } from "./store";
 
-async function requireAllowance({ db }: Scope, userId: string) {
+async function requireAllowance({ db }: Scope, { id: userId, role }: Viewer) {
+  // Operations uploads a season's posters in one sitting.
+  if (role === "admin") return;
   const { count, minutes } = mediaLimits.uploads;
   const recent = db
     .selectFrom("images")
@@ -35,7 +38,10 @@ async function readFile(request: FastifyRequest): Promise<Buffer> {
 }
 
 export async function receiveUpload(scope: Scope, viewer: Viewer, request: FastifyRequest) {
-  // Operations uploads a season's posters in one sitting.
-  if (viewer.role !== "admin") await requireAllowance(scope, viewer.id);
-  return storeImage(scope.platform, viewer.id, await readFile(request));
+  await requireAllowance(scope, viewer);
+  return storeImage(scope.platform, viewer.id, await readFile(request), async (work) => {
+    // Again, in turn: a burst passes the first check together, and the account may have closed meanwhile.
+    if (!(await pinAccount(work, viewer.id))) refuse("unauthenticated");
+    await requireAllowance(work, viewer);
+  });
 }

@@ -48,6 +48,11 @@ async function dropMember(work: Work, outing: OutingRecord, userId: string): Pro
     .returning("shareOrderId")
     .executeTakeFirstOrThrow();
   await updateOuting(work, outing.id, { memberCount: sql`member_count - 1`, version: sql`version + 1` });
+  await work.db
+    .insertInto("formerMembers")
+    .values({ outingId: outing.id, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   if (outing.threadId) await removeFromThread(work, outing.threadId, userId);
   return (await paidOrdersOf(work, outing.id)).find(({ id }) => id === shareOrderId);
 }

@@ -1,9 +1,7 @@
 import { sql } from "kysely";
 import { numberCursor, toPage, type PageQuery } from "../../platform/paging";
-import { refuse } from "../../platform/refusal";
-import type { Scope, Work } from "../../platform/scope";
-import { isOver } from "./access";
-import { derive, selectOutings, toSummaries } from "./summaries";
+import type { Scope } from "../../platform/scope";
+import { selectOutings, toSummaries } from "./summaries";
 
 /** Someone's outings, less those that lapsed with a hold: the unfinished ones by date, then the past, latest first. */
 export function selectMyOutings(scope: Scope, userId: string) {
@@ -31,21 +29,4 @@ export async function pageOfMine(query: ReturnType<typeof selectMyOutings>, page
 export async function listMyOutings(scope: Scope, userId: string, page: PageQuery) {
   const { items, nextCursor } = await pageOfMine(selectMyOutings(scope, userId), page);
   return { items: await toSummaries(scope, userId, items), nextCursor };
-}
-
-export async function onAccountClosing(work: Work, { userId }: { userId: string }): Promise<void> {
-  const rows = await selectMyOutings(work, userId).where("outings.phase", "in", ["open", "settling"]).execute();
-  const unsettled = rows.find((row) => !isOver(derive(row, work.now)));
-  if (unsettled) refuse("account_has_outing", { title: unsettled.title });
-
-  // Friends keep their receipts, under the event's name instead of this person's words.
-  await work.db
-    .updateTable("outings")
-    .set((eb) => ({
-      note: "",
-      visibility: "private",
-      title: eb.selectFrom("events").select("events.title").whereRef("events.id", "=", "outings.eventId"),
-    }))
-    .where("initiatorId", "=", userId)
-    .execute();
 }

@@ -1,4 +1,5 @@
 import { api } from "@nightlife/contract";
+import { sql } from "kysely";
 import { afterEach, expect, test } from "vitest";
 import { expectBalancedBooks, party, refundedTo } from "../../testing/party";
 import { outcomeOf, testServer } from "../../testing/testServer";
@@ -136,4 +137,32 @@ test("a cap that someone joined under is only lowered, and changes of terms are 
   expect(await outcomeOf(night.change({ capFen: 90_001 }))).toBe("422 cap_promised");
   expect(await outcomeOf(night.change({ capFen: null }))).toBe("422 cap_promised");
   expect(await night.change({ capFen: 80_000 })).toMatchObject({ capFen: 80_000, capPromised: true });
+});
+
+test("a deleted account's nickname and number are nowhere in the database", async () => {
+  const night = await party(world, { free: 1 });
+  const [stayer, leaver] = [await world.person("Zephyrine"), await world.person("Quillon")];
+  for (const guest of [stayer, leaver]) await world.join(guest, night.outing);
+  await leaver.call(api.leaveOuting, { params: night.params });
+  await night.host.call(
+    api.changeOuting,
+    { params: night.params, body: { note: "Hi" } },
+    { "idempotency-key": crypto.randomUUID() },
+  );
+  const [item] = await night.drink(400_000);
+  await stayer.call(api.questionItem, { params: { ...night.params, itemId: item.id } });
+  for (const request of await night.request()) await night.payRequest(night.host, request);
+  const traces = [stayer, leaver].flatMap(({ nickname, phone }) => [nickname, phone.slice(1)]).join("|");
+  async function tablesWithTraces() {
+    const { db } = world.platform;
+    const found = [];
+    for (const { name } of (await sql`select tablename as name from pg_tables where schemaname = 'public'`.execute(db))
+      .rows)
+      if ((await sql`select 1 from ${sql.table(name)} t where t::text ~ ${traces}`.execute(db)).rows.length > 0)
+        found.push(name);
+    return found.sort();
+  }
+  expect(await tablesWithTraces()).toEqual(["idempotency_keys", "messages", "orders", "users"]);
+  for (const guest of [stayer, leaver]) await guest.call(api.deleteMe);
+  expect(await tablesWithTraces()).toEqual([]);
 });

@@ -44,6 +44,8 @@ declare module "../../platform/database/tables" {
       paysAgreedPart: Generated<boolean>;
     };
     outingBans: { outingId: string; userId: string };
+    /** Who left or was removed. The chat still names them, until they delete their account. */
+    formerMembers: { outingId: string; userId: string };
     placeHolds: { outingId: string; userId: string; heldUntil: Date };
     /** It keeps its own copy of the table's terms, so that later edits never change what was agreed. */
     bookings: {
@@ -116,6 +118,12 @@ export const migrations = {
       outing_id uuid not null references outings,
       user_id uuid not null references users,
       primary key (outing_id, user_id)
+    );
+
+    create table former_members (
+      user_id uuid not null references users,
+      outing_id uuid not null references outings,
+      primary key (user_id, outing_id)
     );
 
     create table place_holds (
