@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { expect, screenshot, test } from "./support";
+import { audit } from "./support/audit";
 import { tapPlace } from "./support/plan";
 
 test("an operator goes from an empty database to a statement that balances", async ({ world, browser, openApp }) => {
@@ -11,7 +12,10 @@ test("an operator goes from an empty database to a statement that balances", asy
   });
   const page = await context.newPage();
   const follow = (name) => page.getByRole("link", { name, exact: true }).first().click();
-  const shoot = (name) => screenshot(page, `console-${name}`);
+  async function inspect(name) {
+    await screenshot(page, `console-${name}`);
+    expect(await audit(page), name).toEqual([]);
+  }
 
   async function submit(button, fields = {}, fold = "") {
     const within = fold ? page.locator("details", { has: page.getByText(fold, { exact: true }) }) : page;
@@ -29,25 +33,25 @@ test("an operator goes from an empty database to a statement that balances", asy
 
   await page.goto("/console");
   await submit("Get a code", { "Phone number": "138 0000 0001" });
-  await shoot("sign-in");
+  await inspect("sign-in");
   await submit("Sign in", { Code: await page.locator(".banner strong").innerText() });
 
   await follow("Venues");
-  await shoot("venues");
+  await inspect("venues");
   await submit("Add the venue", { Name: "月光 Club", City: "Shanghai", Address: "1 Test Road" });
   await follow("Floor plan");
   await submit("Place it", { Label: "V1" }, "Add a table, stage or bar");
   await submit("Place the row", { Row: "S" }, "Add a row of seats");
   await expect(page.getByRole("img", { name: "Floor plan" })).toContainText(/V1.*S10/);
-  await shoot("plan");
+  await inspect("plan");
   await follow("Menu");
   await submit("Preview", { "Pasted rows": "名称\t单价\n香槟\t1,280" }, "Import from a spreadsheet");
   await submit("Save all 1");
   await expect(page.getByRole("row", { name: "香槟" })).toContainText("¥1,280");
-  await shoot("menu");
+  await inspect("menu");
   await follow("Staff");
   await submit("Add", { "Phone number": world.freshPhone() });
-  await shoot("staff");
+  await inspect("staff");
 
   const night = new Date((await world.now()) + 5 * 86_400_000).toISOString().slice(0, 10);
   await follow("Events");
@@ -63,7 +67,7 @@ test("an operator goes from an empty database to a statement that balances", asy
     .toBuffer();
   await submit("Save", { Poster: { name: "poster.png", mimeType: "image/png", buffer: poster } });
   await expect(page.getByRole("img", { name: "Poster" })).toBeVisible();
-  await shoot("event");
+  await inspect("event");
   await follow("Tables");
   const buffer = Buffer.from("\ufeff桌号,人数,低消,定金\r\nV1,6,3000,1000\r\nV2,8,5000,2000\r\n", "utf16le");
   await submit(
@@ -71,15 +75,15 @@ test("an operator goes from an empty database to a statement that balances", asy
     { "Or a CSV file": { name: "tables.csv", mimeType: "text/csv", buffer } },
     "Import from a spreadsheet",
   );
-  await shoot("preview");
+  await inspect("preview");
   await submit("Save all 2");
   await follow("Tickets");
   await submit("Add", { Name: "Balcony", Price: "288", Seats: "S1-S10" }, "Add a tier");
   await page.getByText("0 of 10 sold").click();
-  await shoot("tiers");
+  await inspect("tiers");
   await follow("Performers");
   await submit("Add", { Name: "DJ Test" }, "Add a performer");
-  await shoot("performers");
+  await inspect("performers");
   await follow("Details");
   await submit("Publish");
 
@@ -93,7 +97,7 @@ test("an operator goes from an empty database to a statement that balances", asy
   await expect(app.getByRole("heading", { name: "Table V1 is yours" })).toBeVisible();
   await follow("Tables");
   await expect(page.locator("summary", { hasText: "V1" })).toContainText("Booked");
-  await shoot("tables");
+  await inspect("tables");
 
   await app.goto("messages");
   await app.getByRole("button", { name: "Contact support" }).click();
@@ -103,11 +107,11 @@ test("an operator goes from an empty database to a statement that balances", asy
     await follow("Support");
     await expect(page.getByText("Is there a dress code?")).toBeVisible({ timeout: 500 });
   }).toPass();
-  await shoot("inbox");
+  await inspect("inbox");
   await follow("安娜");
   await submit("Send", { Reply: "Come as you are." });
   await expect(app.getByText("Come as you are.").filter({ visible: true }).last()).toBeVisible();
-  await shoot("thread");
+  await inspect("thread");
 
   await follow("Money");
   await follow(night);
@@ -118,12 +122,12 @@ test("an operator goes from an empty database to a statement that balances", asy
   await world.advance(0);
   await follow("Refresh");
   await expect(page.getByText("1 of 1 refunds sent: ¥1,000 returned")).toBeVisible();
-  await shoot("cancelled");
+  await inspect("cancelled");
 
   await page.goto(statementUrl);
   await expect(page.locator(".amount")).toHaveText("¥0");
   await expect(page.getByText("Balanced")).toBeVisible();
-  await shoot("statement");
+  await inspect("statement");
   const [download] = await Promise.all([page.waitForEvent("download"), follow("Download the spreadsheet")]);
   expect(await readFile(await download.path(), "utf8")).toMatch(/"月光 Club".*"安娜".*,1000,.*,-1000,/s);
   await page.goto("/console/money/audit");
@@ -135,6 +139,7 @@ test("an operator goes from an empty database to a statement that balances", asy
     await expect(page.getByRole("link", { name: "财务" })).toBeVisible();
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
     await screenshot(page, `console-phone-${path.replace("/", "-").slice(0, 9)}`, { colorScheme: "dark" });
+    expect(await audit(page), path).toEqual([]);
   }
   await context.close();
 });

@@ -114,7 +114,7 @@ withPostgres("one address is limited, metrics need their token, and answers carr
   const METRICS_TOKEN = strong();
   const { url } = await serve(await settings({ REQUESTS_PER_MINUTE: "6", CODES_PER_HOUR: "2", METRICS_TOKEN }));
   const ask = (digit) => outcomeOf(clientOf(url)(api.requestCode, { body: { phone: `1391234560${digit}` } }));
-  expect([await ask(1), await ask(2), await ask(3)]).toEqual(["ok", "ok", "429 rate_limited"]);
+  expect((await Promise.all([1, 2, 3].map(ask))).sort()).toEqual(["429 rate_limited", "ok", "ok"]);
 
   expect((await fetch(`${url}/metrics`)).status).toBe(401);
   const metrics = await fetch(`${url}/metrics`, { headers: { authorization: `Bearer ${METRICS_TOKEN}` } });

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { byId, done, night, pageOf, pageQuery, text } from "../core/fields";
 import { limits } from "../core/limits";
 import { route } from "../core/route";
-import { eventSummary } from "./events";
+import { eventDetail, eventSummary } from "./events";
 
 export const EVENT_SEARCH_LENGTH = 100;
 
@@ -30,7 +30,7 @@ export const catalogueRoutes = {
     summary: "Events on sale, soonest first; date is a night, and q searches titles, venues and performers",
     access: "user",
     query: pageQuery.extend(eventFilters.shape),
-    response: pageOf(listedEvent),
+    response: pageOf(listedEvent.extend(eventDetail.pick({ tiers: true, performers: true }).shape)),
   }),
   getEventChoices: route({
     method: "GET",

@@ -57,7 +57,7 @@ export type Message = z.input<typeof message>;
 const STAND_INS = {
   photo: { en: "[Photo]", zh: "[图片]" },
   removed: { en: "Message removed", zh: "消息已移除" },
-  blocked: { en: "Message from someone you blocked", zh: "来自已屏蔽用户的消息" },
+  blocked: { en: "Message from someone you blocked", zh: "来自已拉黑用户的消息" },
 } satisfies Record<string, Wording>;
 
 type Said = Pick<Message, "text" | "hidden"> & { request: { kind: TableRequestKind } | null };

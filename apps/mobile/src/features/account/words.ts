@@ -29,7 +29,7 @@ export const accountWords = defineWords({
     privacy: "Privacy policy",
   },
   zh: {
-    pitch: "选好夜晚，锁定卡座，轻松分账",
+    pitch: "选好夜晚，锁定桌台，轻松分账",
     phone: "手机号",
     phoneHint: "中国大陆以外的号码请以 + 和国家区号开头。",
     getCode: "获取验证码",

@@ -245,8 +245,8 @@ export const billsWords = defineWords({
       toPay: "需支付",
     },
     terms: {
-      change: "调整分摊方式",
-      view: "分摊方式",
+      change: "调整分账方式",
+      view: "分账方式",
       even: "平摊",
       byItem: "按项分摊",
       depositShared: "订金大家分摊",
@@ -254,8 +254,8 @@ export const billsWords = defineWords({
       cap: "每位客人最多 {{amount}}",
     },
     split: {
-      title: "分摊",
-      readOnly: "发起收款前，分摊方式由发起人设置。",
+      title: "分账",
+      readOnly: "发起收款前，分账方式由发起人设置。",
       capOnly: "已发起收款，现在只能设置或降低上限。",
       wholeNight: "每人整晚花费",
       wholeNightDetail: "含订金和预付份额。",
@@ -273,7 +273,7 @@ export const billsWords = defineWords({
       byItem: "按项分摊",
       byItemHint: "点一项消费，指定由谁承担。",
       undo: "撤销",
-      save: "保存分摊",
+      save: "保存分账",
       saved: "已保存，并已在群聊中通知",
     },
     preview: {

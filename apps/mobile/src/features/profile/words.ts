@@ -53,7 +53,7 @@ export const profileWords = defineWords({
   zh: {
     links: {
       EditProfile: "编辑资料",
-      Floor: "现场卡座",
+      Floor: "现场桌台",
       Door: "入口验票",
       MyOutings: "我的组局",
       MyBookings: "我的预订",

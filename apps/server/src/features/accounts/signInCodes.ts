@@ -31,9 +31,11 @@ export const deliverCode = job<{ phone: string; code: string; language: Language
 );
 
 /** Each code costs the operator a text message, so one address can't ask for many that nobody answers. */
-async function requireAddressWithinLimit({ db, platform }: Work, address: string) {
+async function requireAddressWithinLimit(work: Work, address: string) {
+  const { db, platform } = work;
   const limit = platform.config.perAddress?.codesPerHour;
   if (limit === undefined) return;
+  await takeTurnOn(work, `codes to ${address}`);
   const recent = db
     .selectFrom("signInCodes")
     .select("id")

@@ -1,15 +1,18 @@
 import type { EventFilters } from "@nightlife/contract";
 import { sql } from "kysely";
+import { groupBy } from "../../platform/collections";
 import { idCursor, toPage, type PageQuery } from "../../platform/paging";
 import type { Scope } from "../../platform/scope";
-import { onSaleAt, selectListed, toListed, upcomingAt } from "./listed";
+import { listTiers } from "../events/detail";
+import { toEventSummary } from "../events/summaries";
+import { onSaleAt, selectListed, upcomingAt } from "./listed";
 import { hasWords, inCity } from "./search";
 
 const searchable = sql`concat_ws(' ', events.title, venues.name,
   translate(jsonb_path_query_array(events.performers, '$[*].name')::text, '[]",', ''))`;
 
 export async function listEvents(scope: Scope, viewerId: string, { city, date, q, ...page }: EventFilters & PageQuery) {
-  let query = selectListed(scope, viewerId).where(upcomingAt(scope.now));
+  let query = selectListed(scope, viewerId).select("events.performers").where(upcomingAt(scope.now));
   if (city) query = query.where(inCity(city));
   if (date) query = query.where("events.night", "=", date);
   if (q) query = query.where(hasWords(searchable, q));
@@ -23,7 +26,9 @@ export async function listEvents(scope: Scope, viewerId: string, { city, date, q
     .orderBy("events.id")
     .limit(page.limit + 1)
     .execute();
-  return toPage(toListed(scope, rows), page, ({ id }) => id);
+  const tiersOf = groupBy(await listTiers(scope, ...rows.map(({ id }) => id)), ({ eventId }) => eventId);
+  const events = rows.map((row) => ({ ...toEventSummary(row, scope.now), tiers: tiersOf.get(row.id) ?? [] }));
+  return toPage(events, page, ({ id }) => id);
 }
 
 export function getEventChoices({ db, now }: Scope) {

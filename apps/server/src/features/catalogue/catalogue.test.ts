@@ -22,6 +22,7 @@ test("an event at 00:30 is listed under the night before", async () => {
   expect(await titlesOf(api.listEvents, { date: day })).toEqual(["Sunrise"]);
   expect(await ana.call(api.getEventChoices)).toEqual({ cities: ["Xi'an"], nights: [addNights(day, -1), day] });
   expect(await outcomeOf(titlesOf(api.listEvents, { date: "tonight" }))).toBe("400 malformed");
+  expect((await world.admin.call(api.listEvents, { query: { date: day } })).items[0].tiers).toHaveLength(2);
 });
 
 test("search reads titles, venues and performers, in any script, width or case, with no wildcards", async () => {

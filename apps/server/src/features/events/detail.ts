@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { anyOf } from "../../platform/database/tables";
 import { refuse } from "../../platform/refusal";
 import type { Scope } from "../../platform/scope";
 import type { Actor } from "../accounts/adminLog";
@@ -16,14 +17,14 @@ export async function requireVisible<Row extends { status: string; venueId: stri
     : refuse("not_found");
 }
 
-export function listTiers({ db }: Scope, eventId: string) {
+export function listTiers({ db }: Scope, ...eventIds: string[]) {
   return db
     .selectFrom("ticketTiers")
     .select(["id", "eventId", "name", "priceFen", "quota", "seated"])
     .select(
       sql<number>`sold + (select count(*) from seats where seats.tier_id = ticket_tiers.id and seats.sold)`.as("sold"),
     )
-    .where("eventId", "=", eventId)
+    .where("eventId", "=", anyOf(eventIds))
     .orderBy("position")
     .execute();
 }

@@ -39,14 +39,14 @@ export const legalTexts: Record<"terms" | "privacy", Record<Language, LegalText>
       sections: [
         ["使用资格", "你须年满 18 周岁，并使用本人的手机号。场地的入场规定仍然适用。"],
         [
-          "卡座",
-          "支付定金即锁定卡座，定金计入账单，账单不低于卡座的最低消费。在场地规定的截止时间（付款前会显示）之前取消，定金退还；逾期取消或无人到场，定金归场地所有。",
+          "桌台",
+          "支付订金即锁定桌台，订金计入账单，账单不低于桌台的最低消费。在场地规定的截止时间（付款前会显示）之前取消，订金退还；逾期取消或无人到场，订金归场地所有。",
         ],
         [
           "组局与账单",
-          "拼桌费是账单的预付款。加入前你可以看到分账方式；发起收款后，你需支付自己的部分。组局取消时，拼桌费退还。",
+          "份额是账单的预付款。加入前你可以看到分账方式；发起收款后，你需支付自己的部分。组局取消时，份额退还。",
         ],
-        ["门票", "门票不可转让。活动取消时，所有门票、定金和拼桌费均会退还。"],
+        ["门票", "门票不可转让。活动取消时，所有门票、订金和份额均会退还。"],
         [
           "会员",
           "会员通过 App Store 或 Google Play 购买，并自动续订，直至你在商店中取消。退款由商店处理。注销账号不会取消订阅。",
@@ -74,7 +74,7 @@ export const legalTexts: Record<"terms" | "privacy", Record<Language, LegalText>
         ],
         [
           "Deleting your account",
-          "You can delete it in Settings once your outings are settled. That removes your number, profile, posts and photos. Orders, payments and bills stay in the books without your name or number.",
+          "You can delete it in Settings once your outings are settled. That removes your number, profile, posts and photos. Orders, payments and bills stay in the books without your name or number. Notices and receipts that others hold can still show an earlier nickname or an outing's title.",
         ],
         ["Questions", "Write to us in the app: Messages, then Contact support."],
       ],
@@ -96,7 +96,7 @@ export const legalTexts: Record<"terms" | "privacy", Record<Language, LegalText>
         ],
         [
           "注销账号",
-          "组局全部结清后，你可以在“设置”中注销账号。你的手机号、资料、动态和照片将被删除；订单、付款和账单会在去除昵称和手机号后留存。",
+          "组局全部结清后，你可以在“设置”中注销账号。你的手机号、资料、动态和照片将被删除；订单、付款和账单会在去除昵称和手机号后留存。他人持有的通知和收据中仍可能显示你曾用的昵称或局的名称。",
         ],
         ["联系我们", "请在应用的“消息”中联系客服。"],
       ],

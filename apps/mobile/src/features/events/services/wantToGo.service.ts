@@ -4,7 +4,8 @@ import { call, updateCached, updateCachedItems } from "../../../services";
 
 /** Sets an event's heart in everything that is cached. */
 function showWantToGo(id: string, wantToGo: boolean) {
-  const mark = (events: ListedEvent[]) => events.map((event) => (event.id === id ? { ...event, wantToGo } : event));
+  const mark = <Item extends ListedEvent>(events: Item[]) =>
+    events.map((event) => (event.id === id ? { ...event, wantToGo } : event));
   updateCached(api.getEvent, { params: { id } }, (event) => ({ ...event, wantToGo }));
   updateCachedItems(api.listEvents, {}, mark);
   updateCachedItems(api.listRecommended, {}, mark);

@@ -71,7 +71,7 @@ const details = eventTab("", async (visit, event, base) => {
           <p class="soft">
             {t(
               `Tables: ${event.tableCount}. Ticket tiers: ${event.tiers.length}.`,
-              `桌位 ${event.tableCount} 个，票档 ${event.tiers.length} 个。`,
+              `桌台 ${event.tableCount} 个，票档 ${event.tiers.length} 个。`,
             )}
           </p>
           <Form action={`${base}/publish`} submit={t("Publish", "发布")} />
@@ -139,7 +139,7 @@ const details = eventTab("", async (visit, event, base) => {
               type="tick"
               label={t(
                 "Refund every ticket, deposit and share. This can't be undone.",
-                "退还所有门票、定金和份额，此操作不可撤销。",
+                "退还所有门票、订金和份额，此操作不可撤销。",
               )}
             />
           </Form>

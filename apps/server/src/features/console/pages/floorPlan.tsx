@@ -103,7 +103,7 @@ const floorPlan = venueTab("/plan", ({ t }, { layoutJson }, base) => {
         <p class="caption soft">
           {t(
             `The plan is ${plan.width} units wide, and grows to fit. An event's tables and seats are matched to it by label; any others go in a grid below it.`,
-            `平面图宽 ${plan.width} 个单位，会随内容扩大。活动的桌位和座位按名称对应，未放置的会排在下方。`,
+            `平面图宽 ${plan.width} 个单位，会随内容扩大。活动的桌台和座位按名称对应，未放置的会排在下方。`,
           )}
         </p>
       </div>
@@ -111,7 +111,7 @@ const floorPlan = venueTab("/plan", ({ t }, { layoutJson }, base) => {
         <Form
           action={`${base}/place`}
           hidden={{ adding: "1" }}
-          fold={t("Add a table, stage or bar", "添加桌位、舞台或吧台")}
+          fold={t("Add a table, stage or bar", "添加桌台、舞台或吧台")}
           submit={t("Place it", "放置")}
         >
           <PlaceFields kind="booth" label="" {...next} width={80} height={80} />

@@ -44,7 +44,7 @@ export function eventTab(tab: string, content: Content<EditedEvent>) {
     const root = `/console/events/${event.id}`;
     const tabs: Link[] = [
       [root, t("Details", "详情")],
-      [`${root}/tables`, t("Tables", "桌位")],
+      [`${root}/tables`, t("Tables", "桌台")],
       [`${root}/tiers`, t("Tickets", "门票")],
       [`${root}/performers`, t("Performers", "演出阵容")],
     ];

@@ -22,7 +22,7 @@ const staff = venueTab("/staff", async ({ t, scope, viewer }, venue, base) => {
     <>
       <List
         items={people}
-        empty={t("No staff yet. A booked table needs a manager to host it.", "还没有员工。已订的桌位需要经理接待。")}
+        empty={t("No staff yet. A booked table needs a manager to host it.", "还没有员工。已订的桌台需要经理接待。")}
         columns={[
           [t("Name", "昵称"), ({ nickname }) => nickname || "—"],
           [t("Phone", "手机号"), ({ phone }) => phone],

@@ -18,7 +18,7 @@ const columns = ({ t }: Visit): Column<TableFields>[] => [
   [t("Label", "桌号"), ({ label }) => label],
   [t("Capacity", "人数"), ({ capacity }) => capacity, "figure"],
   [t("Minimum spend", "最低消费"), ({ minSpendFen }) => formatYuan(minSpendFen), "figure"],
-  [t("Deposit", "定金"), ({ depositFen }) => formatYuan(depositFen), "figure"],
+  [t("Deposit", "订金"), ({ depositFen }) => formatYuan(depositFen), "figure"],
 ];
 
 function TermFields({ table }: { table?: TableFields }) {
@@ -32,7 +32,7 @@ function TermFields({ table }: { table?: TableFields }) {
         label={t("Minimum spend", "最低消费")}
         value={table && plainYuan(table.minSpendFen)}
       />
-      <Field name="depositFen" type="yuan" label={t("Deposit", "定金")} value={table && plainYuan(table.depositFen)} />
+      <Field name="depositFen" type="yuan" label={t("Deposit", "订金")} value={table && plainYuan(table.depositFen)} />
     </>
   );
 }
@@ -43,7 +43,7 @@ const tables = eventTab("/tables", async ({ t, scope, viewer }, event, base) => 
     <div class="halves">
       <div class="stack">
         <SheetForm kind={tableSheet} base={base} />
-        <Form action={`${base}/add`} fold={t("Add a table", "添加桌位")} submit={t("Add", "添加")}>
+        <Form action={`${base}/add`} fold={t("Add a table", "添加桌台")} submit={t("Add", "添加")}>
           <Field name="label" label={t("Label", "桌号")} />
           <TermFields />
         </Form>
@@ -57,7 +57,7 @@ const tables = eventTab("/tables", async ({ t, scope, viewer }, event, base) => 
               <span class="caption soft">
                 {t(
                   `${capacity} people · ${minimum} minimum · ${deposit} deposit`,
-                  `${capacity} 人 · 低消 ${minimum} · 定金 ${deposit}`,
+                  `${capacity} 人 · 低消 ${minimum} · 订金 ${deposit}`,
                 )}
               </span>
             </>

@@ -46,7 +46,7 @@ function VenueFields({ venue }: { venue?: VenueRecord }) {
         type="number"
         label={t("Cancellation cut-off (hours)", "取消截止（小时）")}
         value={venue?.cutOffHours ?? 24}
-        hint={t("Deposits are refunded until this long before the start.", "距开场超过此时长取消可退定金。")}
+        hint={t("Deposits are refunded until this long before the start.", "距开场超过此时长取消可退订金。")}
       />
     </>
   );

@@ -30,7 +30,7 @@ export const tableSheet: SheetKind<TableFields> = {
       title: { en: "Minimum spend", zh: "最低消费" },
       headers: /^(min(imum)?(spend(ing)?)?|最低消费|低消)$/,
     },
-    depositFen: { title: { en: "Deposit", zh: "定金" }, headers: /^(deposit|定金|订金|押金)$/ },
+    depositFen: { title: { en: "Deposit", zh: "订金" }, headers: /^(deposit|定金|订金|押金)$/ },
   },
   row: typedTable,
   nameOf: ({ label }) => label,
