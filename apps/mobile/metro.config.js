@@ -16,4 +16,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, narrowed, platform);
 };
 
+// Escaping Chinese doubles its size, and a second pass finds more to drop.
+const { minifierConfig } = config.transformer;
+minifierConfig.output.ascii_only = false;
+minifierConfig.compress = { ...minifierConfig.compress, passes: 2 };
+
 module.exports = config;

@@ -28,7 +28,9 @@ export const cachePersistence: Omit<PersistQueryClientOptions, "queryClient"> = 
   maxAge: CACHE_LIFE_MS,
   // Another version's answers may have another shape.
   buster: Constants.expoConfig?.version,
-  dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isGone(state.error) },
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }) => !meta?.inMemoryOnly && state.data !== undefined && !isGone(state.error),
+  },
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: "answers",

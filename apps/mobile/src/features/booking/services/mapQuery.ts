@@ -7,6 +7,8 @@ const inputOf = (eventId: string) => ({ params: { id: eventId } });
 
 export const mapQuery = (eventId: string) => ({
   queryKey: keyOf(api.getMap, inputOf(eventId), "one"),
+  // It is large, changes by the second, and is of no use offline.
+  meta: { inMemoryOnly: true },
   // What is announced while the answer is on its way may be newer than the answer.
   queryFn: async ({ signal }: { signal: AbortSignal }) => {
     const heard: PlaceChange[] = [];
