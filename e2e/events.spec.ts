@@ -80,3 +80,31 @@ test("check 11: offline", async ({ world, openApp }) => {
   await page.goto("me/tickets");
   await expect(page.getByRole("img", { name: "QR code for Basement Night" })).toBeVisible();
 });
+
+test("a list fetches its next page when it is scrolled, and never while another page covers it", async ({
+  world,
+  openApp,
+}) => {
+  const { id: venueId } = await world.venue({ city: "Harbin" });
+  const nights = Array.from({ length: 45 }, (_, index) => ({
+    venueId,
+    title: `Far ${index}`,
+    startsInHours: 9000 + index,
+  }));
+  const [first] = await Promise.all(nights.map((fields) => world.event(fields)));
+  const page = await openApp(await world.person(), "../health");
+  const laterPages = [];
+  page.on("request", (request) => /\/events\?.*cursor/.test(request.url()) && laterPages.push(request.url()));
+  await page.goto(`events/${first.id}`);
+  await expect(page.getByRole("button", { name: "Choose table" })).toBeVisible();
+  // Nothing marks the moment at which a request was not made.
+  await page.waitForTimeout(2000);
+  expect(laterPages).toEqual([]);
+
+  await page.getByLabel(/back/i).filter({ visible: true }).first().click();
+  await page.mouse.move(150, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByText("Far 44", { exact: true })).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50], timeout: 30_000 });
+});

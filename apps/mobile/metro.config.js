@@ -6,7 +6,8 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_")));
 
 // zod's entry re-exports what the app never calls: its messages in some fifty languages, a compiler and converters.
-const UNUSED_ZOD = /\/(locales\/index|compile|serialize|deserialize|from-json-schema|json-schema-generator)\.c?js$/;
+const UNUSED_ZOD =
+  /\/(locales\/index|compile|coerce|compat|deep-partial|in-out|(de)?serialize|(from|to)-json-schema|json-schema-\w+)\.c?js$/;
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const from = context.originModulePath;

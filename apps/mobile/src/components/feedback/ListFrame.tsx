@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { isValidElement, type ReactElement, type ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { isValidElement, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, type SpaceName } from "../../constants/tokens";
 import { isGone } from "../../services/api/cache";
@@ -47,6 +47,7 @@ export function ListFrame<Item>({
 }: ListFrameProps<Item>) {
   const { error, refetch, hasNextPage, isFetchNextPageError, fetchNextPage } = list;
   const items = isGone(error) ? undefined : list.data;
+  const view = useRef<FlashListRef<Item>>(null);
   const loadMore = () => fetchNextPage?.({ cancelRefetch: false });
 
   const whenEmpty = () => {
@@ -61,6 +62,7 @@ export function ListFrame<Item>({
 
   return (
     <FlashList
+      ref={view}
       data={items ?? []}
       keyExtractor={(item, index) => keyOf?.(item) ?? (item as { id?: string }).id ?? String(index)}
       renderItem={({ item, index }) => <View style={{ paddingBottom: space[gap] }}>{renderItem(item, index)}</View>}
@@ -68,6 +70,8 @@ export function ListFrame<Item>({
       ListEmptyComponent={<View>{whenEmpty()}</View>}
       ListFooterComponent={<View>{footer}</View>}
       onEndReached={async () => {
+        // In a browser a covered page has no height, so it is always at its end and would fetch every page.
+        if (view.current?.getWindowSize().height === 0) return;
         // A refetch that is under way answers the first request, so the next page needs a second.
         if (hasNextPage && list.isFetching) await loadMore();
         if (hasNextPage && !isFetchNextPageError) loadMore();
