@@ -1,8 +1,5 @@
 import { api, expect, screenshot, test } from "./support";
 
-// A value of its own for a worker option gives this file a server that no other file has used.
-test.use({ emptyDemo: "fresh" });
-
 test("check 1: empty Home", async ({ world, openApp }) => {
   const event = await world.event({ title: "Opening Night" });
   const ana = await world.person("Ana");
