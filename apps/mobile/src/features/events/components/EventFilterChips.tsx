@@ -34,7 +34,7 @@ export function EventFilterChips({ choices, chosen, onChange }: EventFilterChips
   );
 
   return (
-    <Column gap="none">
+    <Column gap="xs">
       <ChipRow>
         {chip("date", undefined, t("list.anyNight"))}
         {including(choices?.nights, chosen.date).map((night) =>

@@ -33,11 +33,13 @@ export function OutingCard({ outing }: OutingCardProps) {
               {event.title} · {event.venue.name}
             </Text>
           </Column>
-          <Row>
-            <Portrait person={initiator} size="small" />
-            <Text variant="caption" bold numberOfLines={1}>
-              {nameOf(initiator)}
-            </Text>
+          <Row wrap>
+            <Row style={{ maxWidth: "100%" }}>
+              <Portrait person={initiator} size="small" />
+              <Text variant="caption" bold numberOfLines={1}>
+                {nameOf(initiator)}
+              </Text>
+            </Row>
             {initiator.isFeaturedHost && (
               <Row gap="xs">
                 <Icon icon={Star} color="accentInk" filled size={sizes.iconSmall} />
