@@ -5,7 +5,7 @@ import type { Config } from "./config";
 import { migrate, type Database } from "./database/database";
 import { platformMigrations, type Db } from "./database/tables";
 import type { Authenticator, Feature } from "./feature";
-import { createHttp, equipHttp } from "./http/createHttp";
+import { closeHttp, createHttp, equipHttp } from "./http/createHttp";
 import { mountEndpoint } from "./http/endpoints";
 import { forgetOldKeys } from "./http/idempotency";
 import { createBoss, startQueues } from "./jobs";
@@ -71,7 +71,7 @@ export async function assemble(
     await platform.sweeper.stop();
     // Dropping the transports, not disconnecting, lets clients reconnect by themselves to another process.
     io.engine.close();
-    await app.close();
+    await closeHttp(app);
     await closeRelay?.();
     await platform.boss.stop({ graceful: false, wait: true });
     await db.destroy();

@@ -9,6 +9,7 @@ import type { VNode } from "preact";
 import { z } from "zod";
 import { asRefusal } from "../../platform/http/errors";
 import { sendPage } from "../../platform/http/page";
+import { wholeFile } from "../../platform/http/wholeFile";
 import { Refusal, refuse } from "../../platform/refusal";
 import { scopeOf, type Platform } from "../../platform/scope";
 import type { Viewer } from "../../platform/viewer";
@@ -85,6 +86,9 @@ export async function serveConsole(app: FastifyInstance, platform: Platform): Pr
   await app.register(formbody);
   await app.register(multipart, {
     attachFieldsToBody: "keyValues",
+    async onFile(part) {
+      await wholeFile(this.server, part);
+    },
     limits: { fileSize: UPLOAD_BYTES, files: 1, fields: 30, fieldSize: limits.jsonBytes },
   });
   await app.register(csrfProtection, {

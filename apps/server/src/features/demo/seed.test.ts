@@ -33,7 +33,7 @@ test("its events are marked as made up, and have posters and every table on thei
   expect(items).toHaveLength(8);
   for (const { id, posterUrl } of items) {
     expect((await guest.call(api.getEvent, { params: { id } })).description).toContain("Made up");
-    expect((await fetch(demo.url + posterUrl)).headers.get("content-type")).toBe("image/jpeg");
+    expect((await fetch(demo.url + posterUrl, { method: "HEAD" })).headers.get("content-type")).toBe("image/jpeg");
     expect((await guest.call(api.getMap, { params: { id } })).layoutJson.height).toBeLessThanOrEqual(860);
   }
 });

@@ -1,6 +1,7 @@
 import { mediaLimits } from "@nightlife/contract";
 import type { FastifyRequest } from "fastify";
 import { sql } from "kysely";
+import { wholeFile } from "../../platform/http/wholeFile";
 import { refuse } from "../../platform/refusal";
 import type { Scope } from "../../platform/scope";
 import type { Viewer } from "../../platform/viewer";
@@ -29,7 +30,7 @@ async function readFile(request: FastifyRequest): Promise<Buffer> {
   const { megabytes } = mediaLimits;
   try {
     const part = await request.file({ limits: { fileSize: megabytes * 2 ** 20, files: 1, parts: 10 } });
-    if (part?.fieldname === "file") return await part.toBuffer();
+    if (part?.fieldname === "file") return await wholeFile(request.server, part);
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
       refuse("image_too_large", { megabytes }, "file");

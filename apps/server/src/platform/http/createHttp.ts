@@ -15,6 +15,7 @@ import { asRefusal } from "./errors";
 import { serveMetrics } from "./metrics";
 
 const SLOWEST_UPLOAD_MS = 120_000;
+const LAST_REQUESTS_MS = 10_000;
 
 function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply) {
   const refusal = asRefusal(error, request.log);
@@ -95,4 +96,13 @@ export async function equipHttp(app: FastifyInstance, platform: Platform): Promi
     await sql`select 1`.execute(platform.db);
     return { ok: true };
   });
+}
+
+/** Lets requests finish. Their connections would then stay open, and a stalled download would hold one for ever. */
+export async function closeHttp(app: FastifyInstance): Promise<void> {
+  const idle = setInterval(() => app.server.closeIdleConnections(), 100);
+  const stalled = setTimeout(() => app.server.closeAllConnections(), LAST_REQUESTS_MS);
+  await app.close();
+  clearInterval(idle);
+  clearTimeout(stalled);
 }
