@@ -9,7 +9,11 @@ import { answer, refuse, testUser } from "./testing";
 
 // The shell is under test, so every page is an empty one and nothing runs beside it.
 jest.mock("./navigation/registry", () => ({
-  pageEntries: new Proxy({}, { get: () => ({ title: "appName", load: async () => () => null }) }),
+  pageEntries: Object.fromEntries(
+    jest
+      .requireActual("./navigation/links")
+      .PAGE_NAMES.map((name) => [name, { title: "appName", load: async () => () => null }]),
+  ),
   companions: [],
   useMessagesBadge: () => 0,
 }));

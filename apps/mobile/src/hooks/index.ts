@@ -3,6 +3,7 @@ export { useColors } from "./useColors";
 export { useDates } from "./useDates";
 export { useDraft } from "./useDraft";
 export { useLanguage } from "./useLanguage";
+export { useLoaded } from "./useLoaded";
 export { useMe } from "./useMe";
 export { useOnConnected } from "./useOnConnected";
 export { useOnline } from "./useOnline";

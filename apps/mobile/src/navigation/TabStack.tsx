@@ -35,12 +35,12 @@ export function TabStack({ firstPage }: TabStackProps) {
           name={name}
           component={PageHost}
           options={{
-            title: translate(pageEntries[name]?.title ?? "appName"),
+            title: translate(pageEntries[name].title),
             headerTitleStyle: {
               fontSize: (name === firstPage ? title : heading).fontSize,
               fontWeight: heading.fontWeight,
             },
-            ...pageEntries[name]?.options,
+            ...pageEntries[name].options,
           }}
         />
       ))}

@@ -38,7 +38,7 @@ const features = [
   ticketsFeature,
 ];
 
-export const pageEntries: Partial<Record<PageName, PageEntry<object>>> = Object.assign(
+export const pageEntries: Record<PageName, PageEntry<object>> = Object.assign(
   {},
   ...features.map(({ pages }) => pages),
 );

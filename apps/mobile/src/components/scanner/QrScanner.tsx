@@ -1,7 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useLoaded } from "../../hooks";
+import { QueryFrame } from "../feedback";
 import { Button, Column, Field } from "../ui";
-import { Viewfinder, type ViewfinderProps } from "./Viewfinder";
+import type { ViewfinderProps } from "./Viewfinder";
+
+// Only staff use the camera, so it stays out of everyone's first download.
+const loadViewfinder = async () => (await import("./Viewfinder")).Viewfinder;
 
 type QrScannerProps = ViewfinderProps & {
   /** For a page that has a code field of its own. */
@@ -10,8 +15,9 @@ type QrScannerProps = ViewfinderProps & {
 
 /** Reports each QR code that the camera sees, or that is typed, and carries on. */
 export function QrScanner({ onCode, paused, hideTyping }: QrScannerProps) {
-  const { t } = useTranslation("floor");
+  const { t } = useTranslation("common");
   const [typed, setTyped] = useState("");
+  const camera = useLoaded(loadViewfinder);
   const code = typed.normalize("NFKC").trim();
   const blocked = paused || code === "";
   const submit = () => {
@@ -20,7 +26,9 @@ export function QrScanner({ onCode, paused, hideTyping }: QrScannerProps) {
 
   return (
     <Column gap="md">
-      <Viewfinder onCode={onCode} paused={paused} />
+      <QueryFrame inline query={camera}>
+        {(Viewfinder) => <Viewfinder onCode={onCode} paused={paused} />}
+      </QueryFrame>
       {!hideTyping && (
         <Field
           label={t("scanner.type")}

@@ -29,7 +29,7 @@ function useOnTop() {
 }
 
 export function Viewfinder({ onCode, paused }: ViewfinderProps) {
-  const { t } = useTranslation(["floor", "common"]);
+  const { t } = useTranslation("common");
   const styles = useStyles();
   const onTop = useOnTop();
   const [permission, ask, recheck] = useCameraPermissions();
@@ -77,7 +77,7 @@ export function Viewfinder({ onCode, paused }: ViewfinderProps) {
   }
 
   if (camera === "failed") {
-    const retry = { label: t("common:retry"), onPress: () => setCamera("preparing") };
+    const retry = { label: t("retry"), onPress: () => setCamera("preparing") };
     return (
       <Card flush>
         <Placard icon={CameraOff} title={t("scanner.failed")} action={retry} />

@@ -4,19 +4,6 @@ export const floorWords = defineWords({
   en: {
     title: "Floor",
     staffOnly: "This page is for venue staff",
-    scanner: {
-      title: "Scan with the camera",
-      why: "The camera only reads QR codes. No picture is kept.",
-      allow: "Turn on the camera",
-      off: "The camera is off",
-      denied: "Allow the camera in Settings, or type the code.",
-      deniedInBrowser: "Allow the camera in this browser's site settings, or type the code.",
-      openSettings: "Open Settings",
-      failed: "The camera didn't start",
-      aim: "Point the camera at a QR code",
-      type: "Or type the code",
-      check: "Check",
-    },
     board: {
       mine: "My tables",
       all: "All tables",
@@ -113,19 +100,6 @@ export const floorWords = defineWords({
   zh: {
     title: "现场",
     staffOnly: "此页面仅供场地员工使用",
-    scanner: {
-      title: "用相机扫码",
-      why: "相机仅用于识别二维码，不会保存画面。",
-      allow: "开启相机",
-      off: "相机未开启",
-      denied: "请在系统设置中允许使用相机，或手动输入。",
-      deniedInBrowser: "请在浏览器的网站设置中允许使用相机，或手动输入。",
-      openSettings: "打开设置",
-      failed: "相机启动失败",
-      aim: "将相机对准二维码",
-      type: "或手动输入",
-      check: "核验",
-    },
     board: {
       mine: "我的桌台",
       all: "全部桌台",

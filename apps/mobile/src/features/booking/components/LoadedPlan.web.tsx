@@ -1,30 +1,19 @@
-import { useEffect, useState, type ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Placard } from "../../../components/feedback";
-import { themedStyles } from "../../../hooks";
+import { themedStyles, useLoaded } from "../../../hooks";
 import { loadSkia } from "../services/loadSkia";
 import type { PlanProps } from "./PlanViewport";
 
-/** A browser has to download Skia before anything that imports it. */
+// A browser has to download Skia before anything that imports it.
+const loadPlan = () => loadSkia().then(async () => (await import("./PlanView")).PlanView);
+
 export function LoadedPlan(props: PlanProps) {
   const { t } = useTranslation(["booking", "common"]);
   const styles = useStyles();
-  const [Plan, setPlan] = useState<ComponentType<PlanProps>>();
-  const [failed, setFailed] = useState(false);
-
-  useEffect(() => {
-    if (failed) return;
-    loadSkia()
-      .then(() => import("./PlanView"))
-      .then(
-        ({ PlanView }) => setPlan(() => PlanView),
-        () => setFailed(true),
-      );
-  }, [failed]);
-
+  const { data: Plan, error: failed, refetch } = useLoaded(loadPlan);
   if (Plan) return <Plan {...props} />;
-  const retry = { label: t("common:retry"), onPress: () => setFailed(false) };
+  const retry = { label: t("common:retry"), onPress: refetch };
   return (
     <View style={styles.cover}>
       <Placard
