@@ -33,7 +33,7 @@ export function migrateFeatures(db: Db, features: Feature[]): Promise<void> {
 /** Puts a server together on a migrated database. The caller listens, then starts `platform.sweeper`. */
 export async function assemble(
   config: Config,
-  { db, url }: Database,
+  { db, pool, url }: Database,
   features: Feature[],
   authenticator: Authenticator,
 ): Promise<Assembly> {
@@ -45,6 +45,7 @@ export async function assemble(
   const platform: Platform = {
     config,
     db,
+    pool,
     io,
     clock: new Clock(),
     log: app.log,

@@ -1,25 +1,25 @@
 import type { Person } from "@nightlife/contract";
 import { lookupById } from "../../platform/collections";
+import { prepared } from "../../platform/database/prepared";
 import { anyOf } from "../../platform/database/tables";
 import type { Scope } from "../../platform/scope";
 
 export const isMember = ({ memberUntil }: { memberUntil: Date | null }, now: Date) =>
   memberUntil !== null && memberUntil > now;
 
-/** Loads people as others see them, in one query, and gives a lookup by id. */
-export async function loadPeople(
-  { db, now }: Scope,
-  ids: (string | null | undefined)[],
-): Promise<(id: string) => Person> {
-  const wanted = ids.filter((id) => typeof id === "string");
-  if (wanted.length === 0) return lookupById<Person>([]);
-  const rows = await db
+const selectPeople = prepared(({ db }, { ids }: { ids: string[] }) =>
+  db
     .selectFrom("users")
     .select(["id", "nickname", "avatarUrl", "isFeaturedHost", "memberUntil"])
-    .where("id", "=", anyOf(wanted))
-    .execute();
+    .where("id", "=", anyOf(ids)),
+);
+
+/** Loads people as others see them, in one query, and gives a lookup by id. */
+export async function loadPeople(scope: Scope, ids: (string | null | undefined)[]): Promise<(id: string) => Person> {
+  const wanted = ids.filter((id) => typeof id === "string");
+  const rows = wanted.length === 0 ? [] : await selectPeople(scope, { ids: wanted });
   return lookupById(
-    rows.map(({ memberUntil, ...person }) => ({ ...person, isMember: isMember({ memberUntil }, now) })),
+    rows.map(({ memberUntil, ...person }) => ({ ...person, isMember: isMember({ memberUntil }, scope.now) })),
   );
 }
 

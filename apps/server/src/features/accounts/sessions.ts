@@ -1,9 +1,10 @@
 import { subDays } from "date-fns/subDays";
+import { prepared } from "../../platform/database/prepared";
 import type { Authenticator } from "../../platform/feature";
 import { newId } from "../../platform/ids";
 import { disconnect, sessionRoom } from "../../platform/realtime";
 import { refuse } from "../../platform/refusal";
-import { transact, type Platform, type Work } from "../../platform/scope";
+import { scopeOf, transact, type Platform, type Work } from "../../platform/scope";
 import { chore } from "../../platform/sweeps";
 import { readRefreshToken, sessionOfAccessToken, signTokens } from "./tokens";
 import { getUser } from "./users";
@@ -47,17 +48,20 @@ export async function refreshSession(platform: Platform, refreshToken: string): 
   return grant ?? refuse("unauthenticated");
 }
 
+const ownerOfSession = prepared(({ db }, { sessionId }: { sessionId: string }) =>
+  db
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.userId")
+    .select(["users.id", "role", "nickname", "city", "isFeaturedHost", "suspendedAt"])
+    .where("sessions.id", "=", sessionId),
+);
+
 export const authenticator: Authenticator = {
   async byToken(platform, accessToken) {
     return authenticator.bySession(platform, sessionOfAccessToken(platform.config, accessToken));
   },
-  async bySession({ db }, sessionId) {
-    const found = await db
-      .selectFrom("sessions")
-      .innerJoin("users", "users.id", "sessions.userId")
-      .select(["users.id", "role", "nickname", "city", "isFeaturedHost", "suspendedAt"])
-      .where("sessions.id", "=", sessionId)
-      .executeTakeFirst();
+  async bySession(platform, sessionId) {
+    const [found] = await ownerOfSession(scopeOf(platform), { sessionId });
     const { suspendedAt, ...viewer } = found ?? refuse("unauthenticated");
     return suspendedAt ? refuse("account_suspended") : { ...viewer, sessionId };
   },

@@ -1,6 +1,7 @@
 import type { api, profileFields } from "@nightlife/contract";
 import type { Selectable } from "kysely";
 import type { z } from "zod";
+import { prepared } from "../../platform/database/prepared";
 import type { Tables } from "../../platform/database/tables";
 import { newId } from "../../platform/ids";
 import { disconnect, userRoom } from "../../platform/realtime";
@@ -50,10 +51,19 @@ export async function findOrCreateUser({ db, now }: Work, phone: string) {
   return toUser(row, now);
 }
 
+const lockActiveAccount = prepared(({ db }, { userId }: { userId: string }) =>
+  db
+    .selectFrom("users")
+    .select("id")
+    .where("id", "=", userId)
+    .where("deletedAt", "is", null)
+    .where("suspendedAt", "is", null)
+    .forNoKeyUpdate(),
+);
+
 /** Keeps the account from being deleted until the transaction ends, and says whether it can still act. */
-export async function pinAccount({ db }: Work, userId: string): Promise<boolean> {
-  const active = db.selectFrom("users").select("id").where("id", "=", userId).where("deletedAt", "is", null);
-  return (await active.where("suspendedAt", "is", null).forNoKeyUpdate().executeTakeFirst()) !== undefined;
+export async function pinAccount(work: Work, userId: string): Promise<boolean> {
+  return (await lockActiveAccount(work, { userId })).length > 0;
 }
 
 export async function updateProfile(work: Work, userId: string, changes: Partial<z.output<typeof profileFields>>) {

@@ -37,7 +37,7 @@ async function sendRequests(
   await updateOuting(work, outing.id, { phase: "settling", closedAt: work.now });
   await setBooking(work, outing, "closed");
   await logBill(work, outing.id, byId, "requested");
-  await tellParty(
+  tellParty(
     work,
     outing,
     "payment_requested",
@@ -132,6 +132,6 @@ export async function reopenBill(work: Work, actor: Actor, outingId: string, rea
   await setBooking(work, outing, outing.checkedInAt ? "seated" : "locked");
   await logBill(work, outingId, actor.id, "reopened", { reason });
   await logChange(work, actor, "bill.reopen", { subjectId: outingId, venueId: outing.venueId, detail: { reason } });
-  await tellParty(work, outing, "bill_reopened", { reason }, { screen: "bill", id: outingId });
+  tellParty(work, outing, "bill_reopened", { reason }, { screen: "bill", id: outingId });
   await announceOuting(work, outing);
 }

@@ -49,7 +49,7 @@ export async function addItem(work: Work, userId: string, outingId: string, fiel
 /** Whatever the manager does about a questioned item answers the question. */
 async function tellAskers(work: Work, outing: OutingRecord, item: ItemRow, reason: string) {
   if (item.questionedBy.length > 0)
-    await tellParty(work, outing, "item_answered", { item: item.name, reason }, { screen: "bill", id: outing.id });
+    tellParty(work, outing, "item_answered", { item: item.name, reason }, { screen: "bill", id: outing.id });
 }
 
 /** Edits or voids an item. It is never erased, and the log keeps what it was. */

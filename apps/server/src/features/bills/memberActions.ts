@@ -36,7 +36,7 @@ export async function assignItem(
 
   await logBill(work, id, userId, "assigned", { itemId, after: item, forUserIds });
   const values = { item: item.name, names: await nicknamesOf(work, forUserIds) };
-  await tellParty(work, outing, forUserIds.length > 0 ? "item_assigned" : "item_common", values, {
+  tellParty(work, outing, forUserIds.length > 0 ? "item_assigned" : "item_common", values, {
     screen: "bill",
     id,
   });
@@ -56,7 +56,7 @@ export async function questionItem(work: Work, userId: string, { id, itemId }: I
     amount: formatYuan(item.qty * item.unitFen),
   };
   if (outing.managerThreadId)
-    await postNotice(work, outing.managerThreadId, "item_questioned", values, { screen: "bill", id });
+    postNotice(work, outing.managerThreadId, "item_questioned", values, { screen: "bill", id });
   if (outing.managerId) await notify(work, outing.managerId, "item_questioned", values, { screen: "table", id });
   return publishItem(work, outing, await saveItem(work, item, { questionedBy: [...item.questionedBy, userId] }), {
     changesMoney: false,

@@ -78,7 +78,7 @@ export async function reconcile(work: Work, outingId: string, { everyone = false
   if (figures.split.every(({ requestFen }) => requestFen === 0)) {
     await returnSurplus(work, outing, outing.initiatorId, figures.split[0]?.refundFen ?? 0, figures.writtenOffFen);
     await updateOuting(work, outingId, { phase: "settled", ending: "paid" });
-    await tellParty(work, outing, "outing_settled", {}, { screen: "bill", id: outingId });
+    tellParty(work, outing, "outing_settled", {}, { screen: "bill", id: outingId });
   }
   return requestIds;
 }

@@ -66,7 +66,7 @@ export const requestSeller: Seller<"billPayment"> = {
       payer: await nicknamesOf(work, [request.payerId]),
       amount: formatYuan(faceFen),
     };
-    await tellParty(work, outing, userId === request.payerId ? "request_paid" : "request_covered", values);
+    tellParty(work, outing, userId === request.payerId ? "request_paid" : "request_covered", values);
     await reconcile(work, outing.id);
     await announceOuting(work, outing);
   },
@@ -85,7 +85,7 @@ export async function chooseAgreedPart(work: Work, userId: string, id: string): 
     .execute();
   await updateOuting(work, outing.id, { version: outing.version + 1 });
   const amount = formatYuan(request.working.partFen - (request.working.agreedPartFen ?? 0));
-  await tellParty(
+  tellParty(
     work,
     outing,
     "agreed_part_chosen",
@@ -114,7 +114,7 @@ export async function resolveRequest(
   });
 
   const values = { name: await nicknamesOf(work, [payerId]), amount: formatYuan(amountFen) };
-  await tellParty(work, outing, resolution === "venue" ? "request_paid_at_venue" : "request_written_off", values);
+  tellParty(work, outing, resolution === "venue" ? "request_paid_at_venue" : "request_written_off", values);
   await reconcile(work, outing.id);
   await announceOuting(work, outing);
 }

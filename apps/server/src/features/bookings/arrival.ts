@@ -20,7 +20,7 @@ export async function seatParty(work: Work, outing: OutingRecord): Promise<boole
     .set({ state: "seated", checkedInAt: work.now })
     .where("id", "=", outing.bookingId)
     .execute();
-  await tellParty(work, outing, "party_checked_in", { table: outing.tableLabel ?? "" });
+  tellParty(work, outing, "party_checked_in", { table: outing.tableLabel ?? "" });
   return true;
 }
 

@@ -1,5 +1,5 @@
 import { formatYuan } from "@nightlife/contract";
-import { sql } from "kysely";
+import { prepared } from "../../platform/database/prepared";
 import { newSecretCode } from "../../platform/ids";
 import { refuse } from "../../platform/refusal";
 import type { Scope } from "../../platform/scope";
@@ -10,17 +10,19 @@ import { loadOuting, lockOuting, updateOuting } from "../outings/records";
 import { makeLasting, requireUpcoming } from "../outings/starting";
 import type { Seller } from "../payments/sellers";
 import { clearWayTo, requireAvailable, requireRoomFor } from "./holds";
-import { arrangeManager } from "./managers";
-import { lockTable } from "./tables";
+import { planHosting, startHosting } from "./managers";
+import { lockTable, updateBooking } from "./tables";
 import { dropWishes } from "./wishes";
 
-async function ownBooking({ db }: Scope, userId: string, id: string) {
-  const booking = await db
+const selectOwnBooking = prepared(({ db }, own: { id: string; initiatorId: string }) =>
+  db
     .selectFrom("bookings")
-    .selectAll()
-    .where("id", "=", id)
-    .where("initiatorId", "=", userId)
-    .executeTakeFirst();
+    .select(["id", "outingId", "tableId", "eventId", "tableLabel", "capacity", "depositFen"])
+    .where((eb) => eb.and(own)),
+);
+
+async function ownBooking(scope: Scope, initiatorId: string, id: string) {
+  const [booking] = await selectOwnBooking(scope, { id, initiatorId });
   return booking ?? refuse("not_found");
 }
 
@@ -47,8 +49,7 @@ export const depositSeller: Seller<"deposit"> = {
 
   async fulfil(work, { id: depositOrderId, userId, purchase }) {
     const booking = await ownBooking(work, userId, purchase.bookingId);
-    const before = await lockOuting(work, booking.outingId);
-    const table = await lockTable(work, booking.tableId);
+    const [before, table] = await Promise.all([lockOuting(work, booking.outingId), lockTable(work, booking.tableId)]);
     requireRoomFor(before, booking);
     requireAvailable(table, userId);
     // Within the hold the table is theirs, even if the doors opened while they paid. Later it is a new purchase.
@@ -58,19 +59,23 @@ export const depositSeller: Seller<"deposit"> = {
       await clearWayTo(work, table, userId);
     }
 
-    await work.db
-      .updateTable("bookings")
-      .set({ state: "locked", depositOrderId, passCode: newSecretCode() })
-      .where("id", "=", booking.id)
-      .execute();
-    const outing = await makeLasting(work, before);
-    const managerThreadId = await openThread(work, "manager", outing.id, userId);
-    await updateOuting(work, outing.id, { bookingId: booking.id, managerThreadId, version: sql`version + 1` });
-    await tellParty(work, outing, "table_locked", {
-      table: booking.tableLabel,
-      amount: formatYuan(booking.depositFen),
+    const [lasting, hosting] = await Promise.all([makeLasting(work, before), planHosting(work, before)]);
+    await updateBooking(work, {
+      id: booking.id,
+      state: "locked",
+      depositOrderId,
+      passCode: newSecretCode(),
+      ...hosting,
     });
-    await arrangeManager(work, await loadOuting(work, outing.id));
+    const changes = {
+      bookingId: booking.id,
+      managerThreadId: await openThread(work, "manager", before.id, userId),
+      version: before.version + 1,
+    };
+    await updateOuting(work, before.id, changes);
+    const outing = { ...lasting, ...changes, tableLabel: booking.tableLabel };
+    tellParty(work, outing, "table_locked", { table: booking.tableLabel, amount: formatYuan(booking.depositFen) });
+    await startHosting(work, outing, hosting);
     await dropWishes(work, { userId, eventId: outing.eventId });
 
     announcePlace(work, { eventId: outing.eventId, kind: "table", id: table.id, state: "locked", heldUntil: null });

@@ -1,6 +1,7 @@
 import { firstCharacters, limits } from "@nightlife/contract";
 import { addSeconds } from "date-fns/addSeconds";
 import { sql } from "kysely";
+import { inserter, prepared } from "../../platform/database/prepared";
 import { newId } from "../../platform/ids";
 import { emit, userRoom } from "../../platform/realtime";
 import { refuse } from "../../platform/refusal";
@@ -47,20 +48,17 @@ export async function clearWayTo(work: Work, table: TableRecord, userId: string)
   for (const { tableId } of ended) if (tableId !== table.id) await announceTable(work, tableId);
 }
 
-/** Someone who picks again without naming an outing stays in the one that their running hold is for. */
-async function outingOfRunningHold({ db, now }: Scope, userId: string, table: TableRecord) {
-  const hold = await db
+/** A person has one hold at most. It may have run out. */
+const holdOf = prepared(({ db }, { userId }: { userId: string }) =>
+  db
     .selectFrom("bookings")
     .innerJoin("outings", "outings.id", "bookings.outingId")
-    .select("outings.id")
+    .select(["outingId", "tableId", "bookings.eventId", "heldUntil", "provisional"])
     .where("bookings.initiatorId", "=", userId)
-    .where("bookings.state", "=", HELD)
-    .where("heldUntil", ">", now)
-    .where("bookings.eventId", "=", table.eventId)
-    .where((eb) => eb("provisional", "=", true).or("tableId", "=", table.id))
-    .executeTakeFirst();
-  return hold?.id;
-}
+    .where("bookings.state", "=", HELD),
+);
+
+const insertBooking = inserter("bookings");
 
 export async function holdTable(work: Work, userId: string, tableId: string, chosenOutingId?: string) {
   // In a rush most people lose, and this tells them so without a lock.
@@ -68,8 +66,11 @@ export async function holdTable(work: Work, userId: string, tableId: string, cho
   requireUpcoming(glimpse, work.now);
   requireAvailable(glimpse, userId);
 
-  if (!(await pinAccount(work, userId))) refuse("unauthenticated");
-  const existingId = chosenOutingId ?? (await outingOfRunningHold(work, userId, glimpse));
+  const [active, [hold]] = await Promise.all([pinAccount(work, userId), holdOf(work, { userId })]);
+  if (!active) refuse("unauthenticated");
+  // Someone who picks again without naming an outing stays in the one that their running hold is for.
+  const running = hold && hold.heldUntil > work.now && hold.eventId === glimpse.eventId;
+  const existingId = chosenOutingId ?? (running && (hold.provisional || hold.tableId === tableId) && hold.outingId);
   const outing = existingId ? await lockAsInitiator(work, userId, existingId) : undefined;
   const table = await lockTable(work, tableId);
   requireAvailable(table, userId);
@@ -79,7 +80,7 @@ export async function holdTable(work: Work, userId: string, tableId: string, cho
   const heldUntil = (table.state === "held" && table.heldUntil) || addSeconds(work.now, limits.holdSeconds);
   if (outing?.booking?.tableId === table.id) return { bookingId: outing.booking.id, outingId: outing.id, heldUntil };
 
-  await clearWayTo(work, table, userId);
+  if (hold || table.bookingId) await clearWayTo(work, table, userId);
   const { eventId, label: tableLabel, capacity, minSpendFen, depositFen, cutOffHours } = table;
   const bookingId = newId();
   const maxPeople = Math.min(Math.max(capacity, limits.people.min), limits.people.max);
@@ -87,19 +88,16 @@ export async function holdTable(work: Work, userId: string, tableId: string, cho
   const outingId =
     outing?.id ?? (await createProvisionalOuting(work, userId, { eventId, title, note: "", maxPeople, bookingId }));
   const terms = { tableLabel, capacity, minSpendFen, depositFen, cutOffHours };
-  await work.db
-    .insertInto("bookings")
-    .values({
-      id: bookingId,
-      tableId: table.id,
-      eventId,
-      outingId,
-      initiatorId: userId,
-      state: "held",
-      heldUntil,
-      ...terms,
-    })
-    .execute();
+  await insertBooking(work, {
+    id: bookingId,
+    tableId,
+    eventId,
+    outingId,
+    initiatorId: userId,
+    state: "held",
+    heldUntil,
+    ...terms,
+  });
 
   announcePlace(work, { eventId, kind: "table", id: table.id, state: "held", heldUntil });
   if (outing) {

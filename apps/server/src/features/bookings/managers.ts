@@ -1,70 +1,94 @@
-import { venueTime } from "@nightlife/contract";
+import { venueTime, type Person } from "@nightlife/contract";
 import { min } from "date-fns/min";
 import { sql } from "kysely";
+import { prepared } from "../../platform/database/prepared";
+import { anyOf } from "../../platform/database/tables";
 import { refuse } from "../../platform/refusal";
 import type { Work } from "../../platform/scope";
 import { send, signal } from "../../platform/slots";
 import { deadlineSweep, SWEEP_BATCH } from "../../platform/sweeps";
 import { logChange, type Actor } from "../accounts/adminLog";
-import { nicknamesOf } from "../accounts/people";
+import { loadPeople } from "../accounts/people";
 import { postNotice } from "../chat/notices";
 import { addToThread, removeFromThread } from "../chat/threads";
 import { announceOuting } from "../outings/announcements";
 import { lockOuting } from "../outings/records";
 import type { OutingRecord } from "../outings/summaries";
 import { activeStaff, mayActAt, worksAt } from "../venues/staff";
+import { updateBooking } from "./tables";
 import { nextWorkingMoment } from "./workingHours";
 
-export const managerAssigned = signal<{ outingId: string; threadId: string; managerId: string; handedOver: boolean }>(
-  "manager assigned",
-);
+export type Assignment = {
+  outing: OutingRecord;
+  threadId: string;
+  guest: Person;
+  manager: Person;
+  handedOver: boolean;
+};
+export const managerAssigned = signal<Assignment>("manager assigned");
 
 const IS_HOSTED = sql<boolean>`bookings.state in ('locked', 'seated')`;
 export const isHosted = ({ bookingState }: OutingRecord) => bookingState === "locked" || bookingState === "seated";
 
-/** Moves the thread and the bill to another manager, or to nobody. */
-async function setManager(work: Work, outing: OutingRecord, managerId: string | null) {
-  const { id: outingId, managerThreadId: threadId, managerId: previousId } = outing;
-  await work.db.updateTable("bookings").set({ managerId }).where("id", "=", outing.bookingId).execute();
-  if (!threadId) return;
-  if (previousId && previousId !== outing.initiatorId) await removeFromThread(work, threadId, previousId);
-  if (!managerId) return;
-
-  const handedOver = previousId !== null;
+/** Lets the manager into the thread of an outing that had none, or another. */
+async function introduce(work: Work, outing: OutingRecord, threadId: string, managerId: string) {
+  const handedOver = outing.managerId !== null;
   await addToThread(work, threadId, managerId, "fromStart");
-  const values = { name: await nicknamesOf(work, [managerId]), table: outing.tableLabel ?? "" };
-  await postNotice(work, threadId, handedOver ? "manager_handed_over" : "manager_assigned", values);
-  await send(work, managerAssigned, { outingId, threadId, managerId, handedOver });
+  const personOf = await loadPeople(work, [outing.initiatorId, managerId]);
+  const [guest, manager] = [personOf(outing.initiatorId), personOf(managerId)];
+  const values = { name: manager.nickname, table: outing.tableLabel ?? "" };
+  postNotice(work, threadId, handedOver ? "manager_handed_over" : "manager_assigned", values);
+  await send(work, managerAssigned, { outing, threadId, guest, manager, handedOver });
 }
 
-async function leastBusyManager(work: Work, { venueId, memberIds }: OutingRecord): Promise<string | null> {
-  const manager = await activeStaff(work)
+/** Moves the thread and the bill to another manager, or to nobody. */
+async function setManager(work: Work, outing: OutingRecord, managerId: string | null) {
+  const { bookingId, managerThreadId: threadId, managerId: previousId } = outing;
+  if (!bookingId || !threadId) return;
+  await updateBooking(work, { id: bookingId, managerId });
+  if (previousId && previousId !== outing.initiatorId) await removeFromThread(work, threadId, previousId);
+  if (managerId) await introduce(work, outing, threadId, managerId);
+}
+
+const staffByLoad = prepared((scope, { venueId, memberIds }: { venueId: string; memberIds: string[] }) =>
+  activeStaff(scope)
     .select("users.id")
     .where("venueId", "=", venueId)
     // Someone in the party keeps its bill only if there is nobody else.
-    .orderBy(sql`users.id = any(${memberIds}::uuid[])`)
+    .orderBy(sql`users.id = ${anyOf(memberIds)}`)
     .orderBy(sql`(select count(*) from bookings where manager_id = users.id and ${IS_HOSTED})`)
     .orderBy("users.id")
-    .limit(1)
-    .executeTakeFirst();
+    .limit(sql.lit(1)),
+);
+
+async function leastBusyManager(work: Work, { venueId, memberIds }: OutingRecord): Promise<string | null> {
+  const [manager] = await staffByLoad(work, { venueId, memberIds });
   return manager?.id ?? null;
 }
 
-/** For a table that has just locked: assigns its manager, or says when to expect one. */
-export async function arrangeManager(work: Work, outing: OutingRecord): Promise<void> {
-  const { db, now } = work;
-  const { workingHours } = await db
-    .selectFrom("venues")
-    .select("workingHours")
-    .where("id", "=", outing.venueId)
-    .executeTakeFirstOrThrow();
-  const assignAt = min([nextWorkingMoment(workingHours, outing.timeZone, now), outing.startsAt]);
-  await db.updateTable("bookings").set({ assignAt }).where("id", "=", outing.bookingId).execute();
+const workingHoursAt = prepared(({ db }, { venueId }: { venueId: string }) =>
+  db.selectFrom("venues").select("workingHours").where("id", "=", venueId),
+);
 
-  const managerId = assignAt <= now ? await leastBusyManager(work, outing) : null;
-  if (managerId) return setManager(work, outing, managerId);
-  const time = venueTime(assignAt > now ? assignAt : outing.startsAt, outing.timeZone);
-  if (outing.managerThreadId) await postNotice(work, outing.managerThreadId, "manager_expected", { time });
+type Hosting = { assignAt: Date; managerId: string | null };
+
+/** When a table that locks now gets its manager, and who that is if the time has come. */
+export async function planHosting(work: Work, outing: OutingRecord): Promise<Hosting> {
+  const { venueId, timeZone, startsAt } = outing;
+  const [[venue], managerId] = await Promise.all([workingHoursAt(work, { venueId }), leastBusyManager(work, outing)]);
+  const assignAt = min([nextWorkingMoment(venue?.workingHours ?? null, timeZone, work.now), startsAt]);
+  return { assignAt, managerId: assignAt <= work.now ? managerId : null };
+}
+
+/** Introduces the manager of a table that has just locked, or says when to expect one. */
+export async function startHosting(
+  work: Work,
+  outing: OutingRecord & { managerThreadId: string },
+  { assignAt, managerId }: Hosting,
+) {
+  if (managerId) return introduce(work, outing, outing.managerThreadId, managerId);
+  const time = venueTime(assignAt > work.now ? assignAt : outing.startsAt, outing.timeZone);
+  postNotice(work, outing.managerThreadId, "manager_expected", { time });
 }
 
 export const assignManagers = deadlineSweep(

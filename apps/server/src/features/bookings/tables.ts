@@ -1,10 +1,11 @@
 import type { BookingState, TableState } from "@nightlife/contract";
 import { sql } from "kysely";
+import { prepared, updater, type Querying } from "../../platform/database/prepared";
 import { refuse } from "../../platform/refusal";
-import { lockRow, type Scope, type Work } from "../../platform/scope";
+import { rowLock, type Scope, type Work } from "../../platform/scope";
 
 /** Tables joined to the booking that has them, if any. A hold that has run out may still be joined. */
-export const selectTables = ({ db }: Scope) =>
+export const selectTables = ({ db }: Querying) =>
   db
     .selectFrom("eventTables")
     .leftJoin("bookings", (join) =>
@@ -27,8 +28,8 @@ export function tableStateOf({ withdrawn, bookingState, heldUntil }: Occupancy, 
   return bookingState ? "locked" : "free";
 }
 
-export async function loadTable(scope: Scope, id: string) {
-  const table = await selectTables(scope)
+const tableById = prepared((scope, { id }: { id: string }) =>
+  selectTables(scope)
     .innerJoin("events", "events.id", "eventTables.eventId")
     .innerJoin("venues", "venues.id", "events.venueId")
     .select([
@@ -39,15 +40,21 @@ export async function loadTable(scope: Scope, id: string) {
       "events.venueId",
       "venues.cutOffHours",
     ])
-    .where("eventTables.id", "=", id)
-    .executeTakeFirst();
+    .where("eventTables.id", "=", id),
+);
+const lockRow = rowLock("eventTables");
+
+export async function loadTable(scope: Scope, id: string) {
+  const [table] = await tableById(scope, { id });
   return table ? { ...table, state: tableStateOf(table, scope.now) } : refuse("not_found");
 }
+
+export const updateBooking = updater("bookings");
 
 export type TableRecord = Awaited<ReturnType<typeof loadTable>>;
 
 /** Whoever would take a table locks it first. The unique index on bookings stands behind this. */
 export async function lockTable(work: Work, id: string): Promise<TableRecord> {
-  await lockRow(work, "eventTables", id);
+  await lockRow(work, { id });
   return loadTable(work, id);
 }

@@ -1,5 +1,6 @@
 import type { tableWish } from "@nightlife/contract";
 import type { z } from "zod";
+import { prepared } from "../../platform/database/prepared";
 import { refuse } from "../../platform/refusal";
 import type { Work } from "../../platform/scope";
 import { notify } from "../chat/notices";
@@ -26,13 +27,10 @@ export async function wishForTable(
     .execute();
 }
 
-export async function dropWishes(
-  { db }: Work,
-  { userId, eventId }: { userId: string; eventId?: string },
-): Promise<void> {
+export const dropWishes = prepared(({ db }, { userId, eventId }: { userId: string; eventId?: string }) => {
   const theirs = db.deleteFrom("tableWishes").where("userId", "=", userId);
-  await (eventId ? theirs.where("eventId", "=", eventId) : theirs).execute();
-}
+  return eventId ? theirs.where("eventId", "=", eventId) : theirs;
+});
 
 /** Tells the map about a table's state now, and, if it is free, those who were waiting for one like it. */
 export async function announceTable(work: Work, tableId: string): Promise<void> {

@@ -138,7 +138,7 @@ test("empty, overlong and too-frequent messages are refused, as is someone else'
   const now = new Date((await world.now()) + 600_000);
   await transact(world.platform, async (work) => {
     for (let sent = 0; sent < SEND_LIMIT.messages; sent++)
-      await appendMessage({ ...work, now }, { threadId, senderId: ana.id, text: "hey" }, { push: false });
+      await appendMessage({ ...work, now }, { threadId, senderId: ana.id, text: "hey" });
   });
   expect((await ana.say(threadId, "one more")).error.code).toBe("rate_limited");
   await world.advance(600 + SEND_LIMIT.seconds);

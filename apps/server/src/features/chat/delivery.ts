@@ -1,8 +1,11 @@
+import type { Person } from "@nightlife/contract";
 import { sql, type Insertable } from "kysely";
+import { prepared } from "../../platform/database/prepared";
 import type { Tables } from "../../platform/database/tables";
 import { newId } from "../../platform/ids";
-import { emit, userRoom } from "../../platform/realtime";
-import type { Scope, Work } from "../../platform/scope";
+import { emitNow, userRoom } from "../../platform/realtime";
+import { refuse } from "../../platform/refusal";
+import { afterCommitWith, type Platform, type Scope, type Work } from "../../platform/scope";
 import { hasDevice } from "../push/devices";
 import { pushMessage } from "./pushing";
 import { hasBlocked, senderOf, toMessage, type MessageRow } from "./views";
@@ -27,40 +30,58 @@ export async function listenersOf({ db }: Scope, threadId: string, senderId: str
 
 export const roomsOf = (listeners: Listener[]) => listeners.map(({ id }) => userRoom(id));
 
-async function deliver(work: Work, name: "message:new" | "message:changed", row: MessageRow, listeners: Listener[]) {
-  const sender = await senderOf(work, row);
+type Heard = MessageRow & { listeners: Listener[] };
+
+function deliver(platform: Platform, name: "message:new" | "message:changed", row: Heard, sender: Person | null) {
   for (const blocked of [false, true]) {
-    const rooms = roomsOf(listeners.filter((listener) => listener.blocked === blocked));
-    emit(work, rooms, name, toMessage({ ...row, blocked }, sender));
+    const rooms = roomsOf(row.listeners.filter((listener) => listener.blocked === blocked));
+    emitNow(platform, rooms, name, toMessage({ ...row, blocked }, sender));
   }
-  return toMessage(row, sender);
 }
 
 type Content = Omit<Insertable<Tables["messages"]>, "id" | "seq" | "sentAt">;
 
 /** Gives a message its thread's next number and finds who hears it, in one statement. */
-export async function appendMessage(work: Work, content: Content, { push }: { push: boolean }) {
-  const { threadId, senderId = null } = content;
-  const typed = !content.notice && !content.request;
-  const { listeners, ...row } = await work.db
+const insertMessage = prepared(({ db, now }, message: Content & { id: string }) => {
+  const { threadId, senderId = null } = message;
+  const typed = !message.notice && !message.request;
+  return db
     .with("thread", (db) =>
       db
         .updateTable("threads")
-        .set((eb) => ({ lastSeq: eb("lastSeq", "+", 1), lastAt: work.now, ...(typed && { lastWriterId: senderId }) }))
+        .set((eb) => ({ lastSeq: eb("lastSeq", "+", 1), lastAt: now, ...(typed && { lastWriterId: senderId }) }))
         .where("id", "=", threadId)
         .returning("lastSeq"),
     )
     .insertInto("messages")
-    .values((eb) => ({ ...content, id: newId(), sentAt: work.now, seq: eb.selectFrom("thread").select("lastSeq") }))
+    .values((eb) => ({ ...message, sentAt: now, seq: eb.selectFrom("thread").select("lastSeq") }))
     .returningAll()
-    .returning(audience(threadId, senderId))
-    .executeTakeFirstOrThrow();
+    .returning(audience(threadId, senderId));
+});
 
-  const toPush = listeners.some(({ id, blocked, reachable }) => reachable && !blocked && id !== senderId);
-  if (push && toPush) await pushMessage.enqueue(work, { threadId, seq: row.seq });
-  return deliver(work, "message:new", row, listeners);
+async function store(work: Work, content: Content): Promise<Heard> {
+  const [row] = await insertMessage(work, { ...content, id: newId() });
+  return row ?? refuse("not_found");
+}
+
+/** Adds a message, for the thread's sockets and for the phones that would miss it. */
+export async function appendMessage(work: Work, content: Content) {
+  const { threadId, senderId = null } = content;
+  const [row, sender] = await Promise.all([store(work, content), senderOf(work, { senderId })]);
+  const toPush = row.listeners.some(({ id, blocked, reachable }) => reachable && !blocked && id !== senderId);
+  if (toPush) await pushMessage.enqueue(work, { threadId, seq: row.seq });
+  work.afterCommit(() => deliver(work.platform, "message:new", row, sender));
+  return toMessage(row, sender);
+}
+
+/** Adds a message from nobody, for the thread's sockets alone. */
+export function appendQuietly(work: Work, content: Pick<Content, "threadId" | "text" | "notice">): void {
+  afterCommitWith(work, store(work, content), (row) => deliver(work.platform, "message:new", row, null));
 }
 
 export async function announceChange(work: Work, row: MessageRow) {
-  return deliver(work, "message:changed", row, await listenersOf(work, row.threadId, row.senderId, row.seq));
+  const listeners = await listenersOf(work, row.threadId, row.senderId, row.seq);
+  const sender = await senderOf(work, row);
+  work.afterCommit(() => deliver(work.platform, "message:changed", { ...row, listeners }, sender));
+  return toMessage(row, sender);
 }

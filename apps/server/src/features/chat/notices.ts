@@ -1,6 +1,6 @@
 import { noticeText, type Destination, type Notice, type NoticeKey, type WordingValues } from "@nightlife/contract";
 import type { Work } from "../../platform/scope";
-import { appendMessage } from "./delivery";
+import { appendMessage, appendQuietly } from "./delivery";
 import { ownThread } from "./threads";
 
 export const noticeContent = (notice: Notice & { key: NoticeKey }) => ({
@@ -9,18 +9,18 @@ export const noticeContent = (notice: Notice & { key: NoticeKey }) => ({
 });
 
 /** Says something in a thread, as the product. It sends no push notification. */
-export async function postNotice(
+export function postNotice(
   work: Work,
   threadId: string,
   key: NoticeKey,
   values: WordingValues = {},
   opens?: Destination,
 ) {
-  await appendMessage(work, { threadId, ...noticeContent({ key, values, opens }) }, { push: false });
+  appendQuietly(work, { threadId, ...noticeContent({ key, values, opens }) });
 }
 
 /** Tells one person something, among their own notices and on their phone. */
 export async function notify(work: Work, userId: string, key: NoticeKey, values: WordingValues, opens: Destination) {
   const threadId = await ownThread(work, "system", userId);
-  await appendMessage(work, { threadId, ...noticeContent({ key, values, opens }) }, { push: true });
+  await appendMessage(work, { threadId, ...noticeContent({ key, values, opens }) });
 }

@@ -47,7 +47,7 @@ export async function sendMessage(work: Work, senderId: string, draft: z.output<
   const content = request
     ? { request, text: tableRequestWording[request].en }
     : { text: draft.text, imageUrl: draft.imageUrl };
-  return appendMessage(work, { threadId, senderId, clientId, ...content }, { push: true });
+  return appendMessage(work, { threadId, senderId, clientId, ...content });
 }
 
 export async function announceTyping(scope: Scope, { id: userId, nickname }: Viewer, threadId: string) {

@@ -50,5 +50,5 @@ export async function readSupportThread(scope: Scope, threadId: string, cursor?:
 export async function replyAsSupport(work: Work, admin: Actor, threadId: string, text: string) {
   const { userId } = await requireSupportThread(work, threadId);
   await logChange(work, admin, "support.reply", { subjectId: userId });
-  return appendMessage(work, { threadId, senderId: admin.id, text }, { push: true });
+  return appendMessage(work, { threadId, senderId: admin.id, text });
 }

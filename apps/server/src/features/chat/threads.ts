@@ -1,19 +1,19 @@
 import type { ThreadKind } from "@nightlife/contract";
 import { sql } from "kysely";
+import { inserter, prepared } from "../../platform/database/prepared";
 import { newId } from "../../platform/ids";
 import { emit, userRoom } from "../../platform/realtime";
 import { refuse } from "../../platform/refusal";
 import type { Scope, Work } from "../../platform/scope";
 
+const insertThread = inserter("threads");
+
 /** Opens an outing's own thread, or its thread with the manager, with one member. */
-export async function openThread({ db, now }: Work, kind: "outing" | "manager", outingId: string, userId: string) {
-  const threadId = newId();
-  await db
-    .with("thread", (db) => db.insertInto("threads").values({ id: threadId, kind, outingId, lastAt: now }))
-    .insertInto("threadMembers")
-    .values({ threadId, userId, afterSeq: 0, readSeq: 0 })
-    .execute();
-  return threadId;
+export async function openThread(work: Work, kind: "outing" | "manager", outingId: string, userId: string) {
+  const id = newId();
+  await insertThread(work, { id, kind, outingId, lastAt: work.now });
+  await addToThread(work, id, userId, "fromStart");
+  return id;
 }
 
 /** Someone's own notices or support thread, opened on first use. */
@@ -35,13 +35,18 @@ export async function ownThread(
   return thread.id;
 }
 
-export async function addToThread({ db }: Work, threadId: string, userId: string, reads: "fromStart" | "fromNow") {
-  const afterSeq = reads === "fromStart" ? 0 : sql<number>`(select last_seq from threads where id = ${threadId})`;
-  await db
-    .insertInto("threadMembers")
-    .values({ threadId, userId, afterSeq, readSeq: afterSeq })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+const insertMember = prepared(
+  ({ db }, { fromStart, ...member }: { threadId: string; userId: string; fromStart: boolean }) => {
+    const afterSeq = fromStart ? 0 : sql<number>`(select last_seq from threads where id = ${member.threadId})`;
+    return db
+      .insertInto("threadMembers")
+      .values({ ...member, afterSeq, readSeq: afterSeq })
+      .onConflict((conflict) => conflict.doNothing());
+  },
+);
+
+export async function addToThread(work: Work, threadId: string, userId: string, reads: "fromStart" | "fromNow") {
+  await insertMember(work, { threadId, userId, fromStart: reads === "fromStart" });
 }
 
 export async function removeFromThread(work: Work, threadId: string, userId: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { EventStatus, eventSummary } from "@nightlife/contract";
 import type { InferResult } from "kysely";
 import type { z } from "zod";
 import { lookupById } from "../../platform/collections";
+import { prepared, type Querying } from "../../platform/database/prepared";
 import { anyOf } from "../../platform/database/tables";
 import type { Scope } from "../../platform/scope";
 
@@ -12,7 +13,7 @@ export function statusOf({ status, endsAt }: { status: EventStatus; endsAt: Date
 }
 
 /** Events joined to their venues, with the columns that `toEventSummary` reads. */
-export const selectEvents = ({ db }: Scope) =>
+export const selectEvents = ({ db }: Querying) =>
   db
     .selectFrom("events")
     .innerJoin("venues", "venues.id", "events.venueId")
@@ -27,8 +28,12 @@ export function toEventSummary<Row extends EventRow>(row: Row, now: Date): Omit<
   return { ...row, status: statusOf(row, now), venue: { id, name, city, address, timeZone } };
 }
 
+const eventsById = prepared((scope, { ids }: { ids: string[] }) =>
+  selectEvents(scope).where("events.id", "=", anyOf(ids)),
+);
+
 /** Loads events in one query, and gives a lookup by id. */
 export async function loadEvents(scope: Scope, ids: string[]): Promise<(id: string) => ServedEvent> {
-  const rows = ids.length === 0 ? [] : await selectEvents(scope).where("events.id", "=", anyOf(ids)).execute();
+  const rows = ids.length === 0 ? [] : await eventsById(scope, { ids });
   return lookupById(rows.map((row) => toEventSummary(row, scope.now)));
 }

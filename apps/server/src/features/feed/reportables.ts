@@ -20,7 +20,7 @@ const post: Reportable = {
   },
   async remove(work, _actor, id) {
     const removed = await removePost(work, id);
-    if (removed) await postNotice(work, await ownThread(work, "system", removed.authorId), "post_removed");
+    if (removed) postNotice(work, await ownThread(work, "system", removed.authorId), "post_removed");
   },
 };
 

@@ -39,6 +39,6 @@ export async function finishRequest(work: Work, manager: Viewer, threadId: strin
     .execute();
   const finished = await announceChange(work, { ...row, doneAt });
   const content = noticeContent({ key: `request_done_${row.request}`, values: { name: manager.nickname } });
-  await appendMessage(work, { threadId, senderId: manager.id, ...content }, { push: true });
+  await appendMessage(work, { threadId, senderId: manager.id, ...content });
   return finished;
 }

@@ -27,14 +27,14 @@ export async function announceOuting(work: Work, before: OutingRecord): Promise<
 }
 
 /** A notice in the outing's chat. */
-export async function tellParty(
+export function tellParty(
   work: Work,
   { threadId }: OutingRecord,
   key: NoticeKey,
   values?: WordingValues,
   opens?: Destination,
 ) {
-  if (threadId) await postNotice(work, threadId, key, values, opens);
+  if (threadId) postNotice(work, threadId, key, values, opens);
 }
 
 /** A notice to each member by themselves, for news that they must not miss. */

@@ -34,7 +34,7 @@ async function setShareDeposit(work: Work, outing: OutingRecord, shareDeposit = 
   if (shareDeposit === outing.shareDeposit) return false;
   if (outing.state === "settling") refuse("split_closed");
   await updateOuting(work, outing.id, { shareDeposit });
-  await tellParty(
+  tellParty(
     work,
     outing,
     shareDeposit ? "deposit_shared" : "deposit_not_shared",
@@ -52,13 +52,7 @@ async function setCap(work: Work, outing: OutingRecord, members: MemberRow[], ca
   }
   await updateOuting(work, outing.id, { capFen });
   const opens = { screen: "bill", id: outing.id } as const;
-  await tellParty(
-    work,
-    outing,
-    capFen === null ? "cap_removed" : "cap_set",
-    { amount: formatYuan(capFen ?? 0) },
-    opens,
-  );
+  tellParty(work, outing, capFen === null ? "cap_removed" : "cap_set", { amount: formatYuan(capFen ?? 0) }, opens);
   return true;
 }
 
@@ -74,7 +68,7 @@ async function setLeftOut(work: Work, outing: OutingRecord, members: MemberRow[]
     .where("outingId", "=", outing.id)
     .execute();
   const names = await nicknamesOf(work, [...new Set(userIds)]);
-  await tellParty(
+  tellParty(
     work,
     outing,
     userIds.length > 0 ? "left_out_set" : "left_out_cleared",
@@ -102,7 +96,7 @@ export async function changeOuting(work: Work, userId: string, id: string, chang
   await updateOuting(work, id, { ...details, version: outing.version + Number(splitChanged) });
 
   if (details.sharesEnabled === !outing.sharesEnabled)
-    await tellParty(work, outing, details.sharesEnabled ? "shares_on" : "shares_off");
+    tellParty(work, outing, details.sharesEnabled ? "shares_on" : "shares_off");
   if (splitChanged && outing.state === "settling") await send(work, capChangedWhileSettling, { outingId: id });
   return announceOuting(work, outing);
 }

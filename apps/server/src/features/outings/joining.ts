@@ -1,5 +1,4 @@
 import { formatYuan, type SplitTerms } from "@nightlife/contract";
-import { sql } from "kysely";
 import { refuse } from "../../platform/refusal";
 import type { Scope, Work } from "../../platform/scope";
 import { deadlineSweep, SWEEP_BATCH } from "../../platform/sweeps";
@@ -10,7 +9,7 @@ import { isBlockedBetween } from "../moderation/blocks";
 import type { Seller } from "../payments/sellers";
 import { isOver, requireBeforeEvent, requireSight } from "./access";
 import { announceOuting, tellParty } from "./announcements";
-import { loadOuting, lockOuting, updateOuting } from "./records";
+import { changeMemberCount, loadOuting, lockOuting } from "./records";
 import { makeLasting } from "./starting";
 import type { OutingRecord } from "./summaries";
 
@@ -47,9 +46,9 @@ async function admit(work: Work, joined: OutingRecord, userId: string, terms: Sp
     .values({ outingId: outing.id, userId, role: "member", joinedAt: work.now, shareOrderId, ...agreed })
     .execute();
   await placeHoldOf(work, outing.id, userId).execute();
-  await updateOuting(work, outing.id, { memberCount: sql`member_count + 1`, version: sql`version + 1` });
+  await changeMemberCount(work, { id: outing.id, by: 1 });
   await addToThread(work, outing.threadId, userId, "fromNow");
-  await tellParty(work, outing, "member_joined", { name: await nicknamesOf(work, [userId]) });
+  tellParty(work, outing, "member_joined", { name: await nicknamesOf(work, [userId]) });
   return announceOuting(work, outing);
 }
 

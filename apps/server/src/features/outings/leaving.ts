@@ -1,5 +1,4 @@
 import { formatYuan } from "@nightlife/contract";
-import { sql } from "kysely";
 import { refuse } from "../../platform/refusal";
 import type { Scope, Work } from "../../platform/scope";
 import { nicknamesOf } from "../accounts/people";
@@ -10,7 +9,7 @@ import { keptFen, moneyBack, refundOrder } from "../payments/refunds";
 import type { OrderRow } from "../payments/schema";
 import { lockAsInitiator, requireBeforeEvent, requireSight } from "./access";
 import { announceOuting, tellParty } from "./announcements";
-import { lockOuting, updateOuting } from "./records";
+import { lockOuting, changeMemberCount } from "./records";
 import type { OutingRecord } from "./summaries";
 
 /** The outing's orders that still hold something, newest first. */
@@ -47,7 +46,7 @@ async function dropMember(work: Work, outing: OutingRecord, userId: string): Pro
     .where("userId", "=", userId)
     .returning("shareOrderId")
     .executeTakeFirstOrThrow();
-  await updateOuting(work, outing.id, { memberCount: sql`member_count - 1`, version: sql`version + 1` });
+  await changeMemberCount(work, { id: outing.id, by: -1 });
   await work.db
     .insertInto("formerMembers")
     .values({ outingId: outing.id, userId })
@@ -79,10 +78,10 @@ export async function leaveOuting(
   const name = await nicknamesOf(work, [userId]);
   if (share && isPastCutOff(outing, work.now)) {
     await creditToInitiator(work, share, outing.initiatorId);
-    await tellParty(work, outing, "member_left_late", { name, amount: formatYuan(keptFen(share)) });
+    tellParty(work, outing, "member_left_late", { name, amount: formatYuan(keptFen(share)) });
   } else {
     if (share) await refundOrder(work, share.id, "left");
-    await tellParty(work, outing, "member_left", { name });
+    tellParty(work, outing, "member_left", { name });
   }
   await announceOuting(work, outing);
 }
@@ -98,6 +97,6 @@ export async function removeMember(
   await work.db.insertInto("outingBans").values({ outingId, userId }).execute();
   await notify(work, userId, "you_were_removed", { title: outing.title }, { screen: "event", id: outing.eventId });
   if (share) await refundOrder(work, share.id, "removed");
-  await tellParty(work, outing, "member_removed", { name: await nicknamesOf(work, [userId]) });
+  tellParty(work, outing, "member_removed", { name: await nicknamesOf(work, [userId]) });
   return announceOuting(work, outing);
 }

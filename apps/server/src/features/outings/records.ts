@@ -1,11 +1,16 @@
-import type { UpdateObject } from "kysely";
+import type { Updateable } from "kysely";
+import { prepared, updater } from "../../platform/database/prepared";
 import type { Tables } from "../../platform/database/tables";
 import { refuse } from "../../platform/refusal";
-import { lockRow, type Scope, type Work } from "../../platform/scope";
+import { rowLock, type Scope, type Work } from "../../platform/scope";
 import { derive, selectOutings, type OutingRecord } from "./summaries";
 
+const outingById = prepared((scope, { id }: { id: string }) => selectOutings(scope).where("outings.id", "=", id));
+const lockRow = rowLock("outings");
+const saveOuting = updater("outings");
+
 export async function loadOuting(scope: Scope, id: string): Promise<OutingRecord> {
-  const row = await selectOutings(scope).where("outings.id", "=", id).executeTakeFirst();
+  const [row] = await outingById(scope, { id });
   return derive(row ?? refuse("not_found"), scope.now);
 }
 
@@ -14,13 +19,21 @@ export async function loadOuting(scope: Scope, id: string): Promise<OutingRecord
  * outing, table. It reads in a second statement, so that the joined rows are as fresh as the locked one.
  */
 export async function lockOuting(work: Work, id: string): Promise<OutingRecord> {
-  await lockRow(work, "outings", id);
+  await lockRow(work, { id });
   return loadOuting(work, id);
 }
 
-export async function updateOuting({ db }: Work, id: string, changes: UpdateObject<Tables, "outings">): Promise<void> {
-  await db.updateTable("outings").set(changes).where("id", "=", id).execute();
+export async function updateOuting(work: Work, id: string, changes: Updateable<Tables["outings"]>): Promise<void> {
+  await saveOuting(work, { ...changes, id });
 }
+
+/** Someone joined or left, which changes the bill too. */
+export const changeMemberCount = prepared(({ db }, { id, by }: { id: string; by: 1 | -1 }) =>
+  db
+    .updateTable("outings")
+    .set((eb) => ({ memberCount: eb("memberCount", "+", by), version: eb("version", "+", 1) }))
+    .where("id", "=", id),
+);
 
 /** The initiator first, then in order of joining. */
 export function listMembers({ db }: Scope, outingId: string) {

@@ -1,5 +1,6 @@
 import type { EventStatus, newOuting } from "@nightlife/contract";
 import type { z } from "zod";
+import { inserter } from "../../platform/database/prepared";
 import { newId, newSecretCode } from "../../platform/ids";
 import { refuse } from "../../platform/refusal";
 import type { Work } from "../../platform/scope";
@@ -22,14 +23,20 @@ export function requireUpcoming(
 
 type Fields = z.output<typeof newOuting> & { bookingId?: string };
 
-export async function createProvisionalOuting({ db, now }: Work, initiatorId: string, fields: Fields): Promise<string> {
+const insertOuting = inserter("outings");
+const insertMember = inserter("outingMembers");
+
+export async function createProvisionalOuting(work: Work, initiatorId: string, fields: Fields): Promise<string> {
   const id = newId();
-  const outing = { ...fields, id, initiatorId, provisional: true, inviteCode: newSecretCode(), createdAt: now };
-  await db
-    .with("outing", (db) => db.insertInto("outings").values(outing))
-    .insertInto("outingMembers")
-    .values({ outingId: id, userId: initiatorId, role: "initiator", joinedAt: now })
-    .execute();
+  await insertOuting(work, {
+    ...fields,
+    id,
+    initiatorId,
+    provisional: true,
+    inviteCode: newSecretCode(),
+    createdAt: work.now,
+  });
+  await insertMember(work, { outingId: id, userId: initiatorId, role: "initiator", joinedAt: work.now });
   return id;
 }
 
@@ -38,7 +45,7 @@ export async function makeLasting(work: Work, outing: OutingRecord): Promise<Out
   if (outing.threadId) return { ...outing, threadId: outing.threadId };
   const threadId = await openThread(work, "outing", outing.id, outing.initiatorId);
   await updateOuting(work, outing.id, { provisional: false, threadId });
-  await postNotice(work, threadId, "outing_started", { name: await nicknamesOf(work, [outing.initiatorId]) });
+  postNotice(work, threadId, "outing_started", { name: await nicknamesOf(work, [outing.initiatorId]) });
   return { ...outing, provisional: false, threadId };
 }
 

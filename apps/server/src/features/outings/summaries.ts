@@ -2,12 +2,13 @@ import { shareOfDeposit, type Outing, type OutingState, type outingSummary } fro
 import { subHours } from "date-fns/subHours";
 import { sql, type InferResult } from "kysely";
 import type { z } from "zod";
+import type { Querying } from "../../platform/database/prepared";
 import type { Scope } from "../../platform/scope";
 import { loadPeople } from "../accounts/people";
 import { loadEvents } from "../events/summaries";
 
 /** Outings joined to their event, venue and latest booking, with the columns that `derive` reads. */
-export const selectOutings = ({ db, now }: Scope) =>
+export const selectOutings = ({ db, now }: Querying) =>
   db
     .selectFrom("outings")
     .innerJoin("events", "events.id", "outings.eventId")
@@ -15,7 +16,7 @@ export const selectOutings = ({ db, now }: Scope) =>
     .leftJoin("bookings", "bookings.id", "outings.bookingId")
     .selectAll("outings")
     .select(["events.startsAt", "events.endsAt", "events.status as eventStatus", "events.title as eventTitle"])
-    .select(["events.venueId", "venues.timeZone"])
+    .select(["events.venueId", "venues.name as venueName", "venues.timeZone"])
     .select(["bookings.state as bookingState", "bookings.tableId", "bookings.heldUntil", "bookings.tableLabel"])
     .select(["bookings.capacity", "bookings.minSpendFen", "bookings.depositFen", "bookings.cutOffHours"])
     .select([

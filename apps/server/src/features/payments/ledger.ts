@@ -1,4 +1,5 @@
 import type { Insertable } from "kysely";
+import { inserter } from "../../platform/database/prepared";
 import type { Tables } from "../../platform/database/tables";
 import { newId } from "../../platform/ids";
 import type { Work } from "../../platform/scope";
@@ -6,10 +7,12 @@ import type { OrderRow } from "./schema";
 
 export type LedgerEntry = Omit<Insertable<Tables["ledger"]>, "id" | "at">;
 
+const insertEntry = inserter("ledger");
+
 /** The only writer of the ledger. Entries of nothing are left out. */
-export async function record({ db, now }: Work, entries: LedgerEntry[]): Promise<void> {
-  const rows = entries.filter(({ amountFen }) => amountFen !== 0).map((entry) => ({ ...entry, id: newId(), at: now }));
-  if (rows.length > 0) await db.insertInto("ledger").values(rows).execute();
+export async function record(work: Work, entries: LedgerEntry[]): Promise<void> {
+  for (const entry of entries)
+    if (entry.amountFen !== 0) await insertEntry(work, { ...entry, id: newId(), at: work.now });
 }
 
 /** The columns that every entry about a fulfilled order shares. */

@@ -1,5 +1,6 @@
 import { formatYuan, limits, purchase as purchaseSchema, sumFen, type OrderRequest } from "@nightlife/contract";
 import { addSeconds } from "date-fns/addSeconds";
+import { inserter } from "../../platform/database/prepared";
 import { newId, newSecretCode } from "../../platform/ids";
 import { refuse } from "../../platform/refusal";
 import type { Work } from "../../platform/scope";
@@ -11,6 +12,8 @@ import { ownOrder } from "./orderViews";
 import { FIRST_CHECK_SECONDS } from "./reconciliation";
 import type { OrderRow } from "./schema";
 import { sellerOf } from "./sellers";
+
+const insertOrder = inserter("orders");
 
 async function price(work: Work, buyer: Viewer, request: OrderRequest) {
   const purchase = purchaseSchema.parse(request);
@@ -49,32 +52,32 @@ export async function quoteOrder(work: Work, buyer: Viewer, request: OrderReques
 export async function placeOrder(work: Work, buyer: Viewer, request: OrderRequest): Promise<OrderRow> {
   const { now } = work;
   const { kind, returnTo, expectedAmountFen } = request;
-  const { faceFen, subject, eventId, outingId, ...offer } = await price(work, buyer, request);
+  const { faceFen, subject, eventId, outingId = null, ...offer } = await price(work, buyer, request);
   const offered = request.couponId && { couponId: request.couponId, userId: buyer.id, faceFen };
   const amountFen = faceFen - (offered ? await discountFor(work, offered) : 0);
   if (expectedAmountFen !== undefined && expectedAmountFen !== amountFen)
     refuse("price_changed", { amount: formatYuan(amountFen) });
 
-  const order = await work.db
-    .insertInto("orders")
-    .values({
-      id: newId(),
-      userId: buyer.id,
-      creditedTo: offer.creditedTo ?? buyer.id,
-      ...{ kind, subject, eventId, outingId, faceFen, amountFen, returnTo },
-      purchase: JSON.stringify(offer.purchase),
-      terms: JSON.stringify(offer.terms ?? null),
-      lines: JSON.stringify(offer.lines),
-      // A coupon that takes nothing off is not spent.
-      couponId: amountFen < faceFen ? request.couponId : null,
-      providerRef: newSecretCode(),
-      state: "pending",
-      createdAt: now,
-      expiresAt: offer.heldUntil ?? addSeconds(now, limits.holdSeconds),
-      checkAt: addSeconds(now, FIRST_CHECK_SECONDS),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const { purchase, lines, terms = null } = offer;
+  const order: OrderRow = {
+    id: newId(),
+    userId: buyer.id,
+    creditedTo: offer.creditedTo ?? buyer.id,
+    ...{ kind, subject, eventId, outingId, purchase, terms, lines, faceFen, amountFen, returnTo },
+    // A coupon that takes nothing off is not spent.
+    couponId: (amountFen < faceFen && request.couponId) || null,
+    providerRef: newSecretCode(),
+    ...{ state: "pending", failure: null, fulfilled: false, paymentId: null, returnedFen: 0 },
+    createdAt: now,
+    expiresAt: offer.heldUntil ?? addSeconds(now, limits.holdSeconds),
+    checkAt: addSeconds(now, FIRST_CHECK_SECONDS),
+  };
+  await insertOrder(work, {
+    ...order,
+    purchase: JSON.stringify(purchase),
+    terms: JSON.stringify(terms),
+    lines: JSON.stringify(lines),
+  });
 
   if (order.couponId) await takeCoupon(work, order.couponId, order.id, order.expiresAt);
   await sellerOf(work.platform, kind).reserve?.(work, order);

@@ -1,4 +1,5 @@
 import { formatYuan, type RefundReason } from "@nightlife/contract";
+import { inserter, prepared } from "../../platform/database/prepared";
 import { newId } from "../../platform/ids";
 import { refuse } from "../../platform/refusal";
 import { attempt, type Work } from "../../platform/scope";
@@ -65,14 +66,11 @@ async function isPaidAlready({ db }: Work, { kind, userId, subject, outingId }: 
   return (await theirs.executeTakeFirst()) !== undefined;
 }
 
+const insertPayment = inserter("payments");
+
 async function applyCharge(work: Work, order: OrderRow, { chargeRef, amountFen }: Charge): Promise<void> {
-  const payment = await work.db
-    .insertInto("payments")
-    .values({ id: newId(), orderId: order.id, chargeRef, amountFen, createdAt: work.now })
-    .onConflict((conflict) => conflict.column("chargeRef").doNothing())
-    .returning("id")
-    .executeTakeFirst();
-  if (!payment) return;
+  const payment = { id: newId(), orderId: order.id, chargeRef, amountFen, createdAt: work.now };
+  await insertPayment(work, payment);
 
   if (order.state === "paid" || order.state === "refunded")
     return turnAway(work, order, payment.id, amountFen, "secondCharge");
@@ -91,9 +89,22 @@ async function applyCharge(work: Work, order: OrderRow, { chargeRef, amountFen }
   await turnAway(work, order, payment.id, amountFen, (await isPaidAlready(work, order)) ? "secondCharge" : "late");
 }
 
+const lockOrder = prepared(({ db }, { providerRef }: { providerRef: string }) =>
+  db.selectFrom("orders").selectAll().where("providerRef", "=", providerRef).forNoKeyUpdate(),
+);
+
+const findPayment = prepared(({ db }, { chargeRef }: { chargeRef: string }) =>
+  db.selectFrom("payments").select("id").where("chargeRef", "=", chargeRef),
+);
+
 /** Takes the provider's word on an order. Any word can come twice, late or out of order. */
 export async function applyCallback(work: Work, news: Callback): Promise<void> {
-  const found = work.db.selectFrom("orders").selectAll().where("providerRef", "=", news.providerRef).forNoKeyUpdate();
-  const order = (await found.executeTakeFirst()) ?? refuse("not_found");
-  await (news.outcome === "paid" ? applyCharge(work, order, news) : failOrder(work, order, news.outcome));
+  // The charge is looked for behind the order's lock, so a repeat that had to wait finds it.
+  const [[order], [known]] = await Promise.all([
+    lockOrder(work, { providerRef: news.providerRef }),
+    news.outcome === "paid" ? findPayment(work, { chargeRef: news.chargeRef }) : [],
+  ]);
+  if (!order) refuse("not_found");
+  if (news.outcome !== "paid") await failOrder(work, order, news.outcome);
+  else if (!known) await applyCharge(work, order, news);
 }

@@ -1,5 +1,7 @@
 import { limits, type EventStatus } from "@nightlife/contract";
 import { sql } from "kysely";
+import { prepared } from "../../platform/database/prepared";
+import type { Tables } from "../../platform/database/tables";
 import { refuse } from "../../platform/refusal";
 import type { Scope, Work } from "../../platform/scope";
 import { deadlineSweep, SWEEP_BATCH } from "../../platform/sweeps";
@@ -21,12 +23,9 @@ type TierOnOffer = {
   heldUntil: Date | null;
 };
 
-/**
- * An unseated tier that is on sale, as one buyer sees it: their own hold counts as left.
- * Holds are only added up when the exact figure could matter.
- */
-async function loadTier({ db, now }: Scope, buyerId: string, tierId: string) {
-  const { rows } = await sql<TierOnOffer>`
+// Holds are only added up when the exact figure could matter.
+const selectTier = prepared(
+  ({ now }, { buyerId, tierId }: { buyerId: string; tierId: string }) => sql<TierOnOffer>`
     select tier.event_id, tier.name, price_fen, seated, events.status, events.ends_at, mine.held_until,
       case when quota - taken >= ${limits.seatsPerHold} then quota - taken
         else quota - sold - (select coalesce(sum(qty), 0) from quota_holds
@@ -36,9 +35,13 @@ async function loadTier({ db, now }: Scope, buyerId: string, tierId: string) {
     left join tier_stock on tier_stock.tier_id = tier.id
     left join quota_holds mine on mine.user_id = ${buyerId} and mine.event_id = events.id
       and mine.tier_id = tier.id and mine.held_until > ${now}
-    where tier.id = ${tierId}`.execute(db);
-  const tier = rows[0] ?? refuse("not_found");
-  requireTicketsOnSale(tier, now);
+    where tier.id = ${tierId}`,
+);
+
+/** An unseated tier that is on sale, as one buyer sees it: their own hold counts as left. */
+async function loadTier(scope: Scope, buyerId: string, tierId: string) {
+  const [tier = refuse("not_found")] = await selectTier(scope, { buyerId, tierId });
+  requireTicketsOnSale(tier, scope.now);
   return tier.seated ? refuse("tier_needs_seats", { tier: tier.name }) : tier;
 }
 
@@ -64,15 +67,16 @@ async function clearLapsedHolds(work: Work, tierId: string): Promise<void> {
 }
 
 /** The one statement that decides who gets the last tickets. */
-async function tryTakeStock({ db }: Work, { tierId, qty }: Unseated): Promise<boolean> {
+const addToTaken = prepared((_scope, { tierId, qty }: Unseated) => {
   const quota = sql`(select quota from ticket_tiers where id = ${tierId})`;
-  const { rows } = await sql`
+  return sql`
     insert into tier_stock (tier_id, taken) select ${tierId}::uuid, ${qty}::int where ${qty} <= ${quota}
     on conflict (tier_id) do update set taken = tier_stock.taken + excluded.taken
       where tier_stock.taken + excluded.taken <= ${quota}
-    returning taken`.execute(db);
-  return rows.length > 0;
-}
+    returning taken`;
+});
+
+const tryTakeStock = async (work: Work, wanted: Unseated) => (await addToTaken(work, wanted)).length > 0;
 
 async function takeStock(work: Work, buyerId: string, wanted: Unseated): Promise<void> {
   if (await tryTakeStock(work, wanted)) return;
@@ -91,33 +95,46 @@ async function replaceHold(work: Work, { userId, eventId }: OrderRow): Promise<v
   await returnStock(work, replaced);
 }
 
+const insertHold = prepared(({ db }, hold: Tables["quotaHolds"]) =>
+  db
+    .insertInto("quotaHolds")
+    .values(hold)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("orderId"),
+);
+
 /** Holds the order's tickets, in place of whatever the buyer's last order for the event held. */
 export async function reserveQuota(work: Work, order: OrderRow, wanted: Unseated): Promise<void> {
   const { id: orderId, userId, eventId, expiresAt: heldUntil } = order;
-  const hold = work.db
-    .insertInto("quotaHolds")
-    .values({ ...wanted, userId, eventId, orderId, heldUntil })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("orderId");
-  while (!(await hold.executeTakeFirst())) await replaceHold(work, order);
+  const hold = { ...wanted, userId, eventId, orderId, heldUntil };
+  while ((await insertHold(work, hold)).length === 0) await replaceHold(work, order);
   await takeStock(work, userId, wanted);
 }
 
+const deleteHold = prepared(({ db }, hold: { userId: string; eventId: string; tierId: string }) =>
+  db
+    .deleteFrom("quotaHolds")
+    .where((eb) => eb.and(hold))
+    .returning("qty"),
+);
+
+const addToSold = prepared(
+  (_scope, { tierId, qty }: Unseated) =>
+    sql`update ticket_tiers set sold = sold + ${qty} where id = ${tierId} and sold + ${qty} <= quota returning id`,
+);
+
 /** Turns the buyer's hold into a sale. Late money, whose hold is gone, takes what is left like a new order. */
 export async function sellQuota(work: Work, { userId, eventId }: OrderRow, { tierId, qty }: Unseated): Promise<void> {
-  const { db } = work;
-  const { name } = await loadTier(work, userId, tierId);
-  const mine = db.deleteFrom("quotaHolds").where("userId", "=", userId).where("eventId", "=", eventId);
-  const held = (await mine.where("tierId", "=", tierId).returning("qty").executeTakeFirst())?.qty ?? 0;
+  const [{ name }, [hold]] = await Promise.all([
+    loadTier(work, userId, tierId),
+    deleteHold(work, { userId, eventId, tierId }),
+  ]);
+  const held = hold?.qty ?? 0;
   if (held < qty) await takeStock(work, userId, { tierId, qty: qty - held });
   else await returnStock(work, { tierId, qty: held - qty });
 
   // Operations may have lowered the quota under the hold.
-  const counted = await sql`
-    update ticket_tiers set sold = sold + ${qty} where id = ${tierId} and sold + ${qty} <= quota returning id`.execute(
-    db,
-  );
-  if (counted.rows.length === 0) refuseShortage(name, 0);
+  if ((await addToSold(work, { tierId, qty })).length === 0) refuseShortage(name, 0);
 }
 
 export async function dropQuotaHolds(work: Work, userId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { limits } from "@nightlife/contract";
 import { addSeconds } from "date-fns/addSeconds";
 import { sql, type RawBuilder } from "kysely";
+import { prepared } from "../../platform/database/prepared";
 import { anyOf } from "../../platform/database/tables";
 import { refuse } from "../../platform/refusal";
 import { takeTurnOn, transact, type Scope, type Work } from "../../platform/scope";
@@ -10,9 +11,8 @@ import { announcePlace } from "../events/mapWatch";
 import type { Offer } from "../payments/sellers";
 import { refuseShortage, requireTicketsOnSale } from "./sale";
 
-/** Seats of one event that is on sale. */
-async function loadSeats({ db, now }: Scope, seatIds: string[]) {
-  const seats = await db
+const selectSeats = prepared(({ db }, { seatIds }: { seatIds: string[] }) =>
+  db
     .selectFrom("seats")
     .innerJoin("ticketTiers as tier", "tier.id", "seats.tierId")
     .innerJoin("events", "events.id", "seats.eventId")
@@ -22,12 +22,16 @@ async function loadSeats({ db, now }: Scope, seatIds: string[]) {
     .select(sql<boolean>`exists (select from seats where tier_id = tier.id and position >= tier.quota)`.as("rationed"))
     .where("seats.id", "=", anyOf(seatIds))
     .orderBy("tier.position")
-    .orderBy("seats.position")
-    .execute();
+    .orderBy("seats.position"),
+);
+
+/** Seats of one event that is on sale. */
+async function loadSeats(scope: Scope, seatIds: string[]) {
+  const seats = await selectSeats(scope, { seatIds });
   const [first] = seats;
   if (!first || seats.length < new Set(seatIds).size) refuse("not_found");
   if (seats.some(({ eventId }) => eventId !== first.eventId)) refuse("seats_of_two_events");
-  requireTicketsOnSale(first, now);
+  requireTicketsOnSale(first, scope.now);
   return { first, seats };
 }
 
@@ -52,23 +56,27 @@ async function requireWithinQuota(work: Work, seats: SeatRow[]): Promise<void> {
 
 const unheldAt = (now: Date) => sql<boolean>`(not sold and (held_until is null or held_until <= ${now}))`;
 
+const takeSeat = prepared(({ db, now }, hold: { seatId: string; heldBy: string; heldUntil: Date }) =>
+  db
+    .updateTable("seats")
+    .set({ heldBy: hold.heldBy, heldUntil: hold.heldUntil })
+    .where("id", "=", hold.seatId)
+    .where(unheldAt(now))
+    .returning(
+      sql<number>`(select count(*) from seats where held_by = ${hold.heldBy} and held_until > ${now})`.as("others"),
+    ),
+);
+
 export async function holdSeat(work: Work, userId: string, seatId: string) {
-  const { db, now } = work;
+  const { now } = work;
   // One person's taps take turns, so that their limit holds.
-  await pinAccount(work, userId);
-  const { first: seat } = await loadSeats(work, [seatId]);
+  const [, { first: seat }] = await Promise.all([pinAccount(work, userId), loadSeats(work, [seatId])]);
   const standing = liveHold(seat, now);
   if (standing && seat.heldBy === userId) return { heldUntil: standing };
   if (standing || seat.sold) refuse("just_taken");
 
   const heldUntil = addSeconds(now, limits.holdSeconds);
-  const won = await db
-    .updateTable("seats")
-    .set({ heldBy: userId, heldUntil })
-    .where("id", "=", seatId)
-    .where(unheldAt(now))
-    .returning(sql<number>`(select count(*) from seats where held_by = ${userId} and held_until > ${now})`.as("others"))
-    .executeTakeFirst();
+  const [won] = await takeSeat(work, { seatId, heldBy: userId, heldUntil });
   if (!won) refuse("just_taken");
   if (won.others >= limits.seatsPerHold) refuse("too_many_seats", { max: limits.seatsPerHold });
   await requireWithinQuota(work, [seat]);
@@ -117,16 +125,18 @@ export async function offerSeats(work: Work, buyerId: string, seatIds: string[])
   };
 }
 
-/** Sells all of the seats or none. Each must be the buyer's or free, as after a hold that nobody took over. */
-export async function sellSeats(work: Work, buyerId: string, seatIds: string[]) {
-  const { seats } = await loadSeats(work, seatIds);
-  const sold = await work.db
+const markSold = prepared(({ db, now }, { seatIds, buyerId }: { seatIds: string[]; buyerId: string }) =>
+  db
     .updateTable("seats")
     .set({ sold: true, heldBy: null, heldUntil: null })
     .where("id", "=", anyOf(seatIds))
-    .where(sql<boolean>`(held_by = ${buyerId} or ${unheldAt(work.now)})`)
-    .returning("id")
-    .execute();
+    .where(sql<boolean>`(held_by = ${buyerId} or ${unheldAt(now)})`)
+    .returning("id"),
+);
+
+/** Sells all of the seats or none. Each must be the buyer's or free, as after a hold that nobody took over. */
+export async function sellSeats(work: Work, buyerId: string, seatIds: string[]) {
+  const [{ seats }, sold] = await Promise.all([loadSeats(work, seatIds), markSold(work, { seatIds, buyerId })]);
   if (sold.length < seats.length) refuse("just_taken");
   await requireWithinQuota(work, seats);
   for (const { id, eventId } of seats)

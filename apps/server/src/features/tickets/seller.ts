@@ -1,3 +1,4 @@
+import { inserter } from "../../platform/database/prepared";
 import { newId } from "../../platform/ids";
 import { refuse } from "../../platform/refusal";
 import type { Work } from "../../platform/scope";
@@ -13,12 +14,12 @@ function wantedBy({ seatIds, tierId, qty }: TicketOrder["purchase"]): { seatIds:
   return tierId && qty ? { tierId, qty } : refuse("tickets_unspecified");
 }
 
-function issueTickets({ db }: Work, order: TicketOrder, places: { tierId: string; seatId: string | null }[]) {
+const insertTicket = inserter("tickets");
+
+async function issueTickets(work: Work, order: TicketOrder, places: { tierId: string; seatId: string | null }[]) {
   const { id: orderId, userId, eventId } = order;
-  return db
-    .insertInto("tickets")
-    .values(places.map((place) => ({ ...place, id: newId(), userId, eventId, orderId, code: newTicketCode() })))
-    .execute();
+  for (const place of places)
+    await insertTicket(work, { ...place, id: newId(), userId, eventId, orderId, code: newTicketCode() });
 }
 
 export const ticketSeller: Seller<"ticket"> = {

@@ -1,3 +1,4 @@
+import type { Querying } from "../../platform/database/prepared";
 import { anyOf } from "../../platform/database/tables";
 import { refuse } from "../../platform/refusal";
 import type { Scope, Work } from "../../platform/scope";
@@ -8,7 +9,7 @@ import type { Actor } from "../accounts/adminLog";
 export const staffChanged = signal<{ userId: string }>("staff changed");
 
 /** The people who can host at a venue today, as `users` joined to `venueStaff`. */
-export const activeStaff = ({ db }: Scope) =>
+export const activeStaff = ({ db }: Querying) =>
   db
     .selectFrom("venueStaff")
     .innerJoin("users", "users.id", "venueStaff.userId")

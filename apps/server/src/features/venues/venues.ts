@@ -2,10 +2,12 @@ import type { MenuItem, venueFields } from "@nightlife/contract";
 import type { z } from "zod";
 import { newId } from "../../platform/ids";
 import { refuse } from "../../platform/refusal";
-import { lockRow, type Scope, type Work } from "../../platform/scope";
+import { rowLock, type Scope, type Work } from "../../platform/scope";
 import { send, signal } from "../../platform/slots";
 import { logChange, type Actor } from "../accounts/adminLog";
 import { requireVenueStaff } from "./staff";
+
+const lockVenue = rowLock("venues");
 
 type VenueFields = z.output<typeof venueFields>;
 
@@ -33,7 +35,7 @@ export async function createVenue(work: Work, actor: Actor, fields: VenueFields)
 
 export async function updateVenue(work: Work, actor: Actor, id: string, changes: Partial<VenueFields>) {
   await requireVenueStaff(work, actor, id);
-  await lockRow(work, "venues", id);
+  await lockVenue(work, { id });
   const { menu, ...venue } = { ...(await getVenue(work, id)), ...changes };
   await work.db.updateTable("venues").set(toRow(venue)).where("id", "=", id).execute();
   await send(work, venueChanged, { venueId: id, timeZone: venue.timeZone });

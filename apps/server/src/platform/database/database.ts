@@ -1,4 +1,5 @@
 import { Kysely, Migrator, sql, type PostgresPool } from "kysely";
+import type { Connection, ConnectionPool } from "./connection";
 import { openPostgres } from "./postgres";
 import { camelCaseRows, SnakeCaseDialect } from "./spelling";
 import type { Db, Tables } from "./tables";
@@ -8,6 +9,7 @@ export type DatabaseLocation = { url: string } | { folder: string | undefined };
 
 export type Database = {
   db: Db;
+  pool: ConnectionPool;
   /** Set on a PostgreSQL server, which several processes can share. */
   url?: string;
 };
@@ -16,9 +18,36 @@ export async function openDatabase(location: DatabaseLocation): Promise<Database
   const url = "url" in location ? location.url : undefined;
   const pool =
     "url" in location ? openPostgres(location.url) : await (await import("./embedded")).openEmbedded(location.folder);
+  return { db: queryBuilderOn(pool), pool, url };
+}
+
+function queryBuilderOn(pool: Pick<ConnectionPool, "connect">): Db {
   // Kysely's pool type also describes cursors, which nothing here uses.
   const dialect = new SnakeCaseDialect({ pool: pool as unknown as PostgresPool });
-  return { db: new Kysely<Tables>({ dialect, plugins: [camelCaseRows] }), url };
+  return new Kysely<Tables>({ dialect, plugins: [camelCaseRows] });
+}
+
+/** Unlike Kysely's own transaction, this one lets statements that are asked together leave together. */
+export async function inTransaction<Result>(pool: ConnectionPool, run: (db: Db) => Promise<Result>): Promise<Result> {
+  const connection = await pool.connect();
+  let open = true;
+  const lent: Connection = {
+    query: (text, values) =>
+      open ? connection.query(text, values) : Promise.reject(new Error("The transaction is over")),
+    release: () => undefined,
+  };
+  try {
+    await connection.query("begin");
+    const result = await run(queryBuilderOn({ connect: async () => lent })).finally(() => (open = false));
+    await connection.query("commit");
+    return result;
+  } catch (error) {
+    // A connection that can't roll back is broken, and is dropped.
+    await connection.query("rollback").catch(() => undefined);
+    throw error;
+  } finally {
+    connection.release();
+  }
 }
 
 /** Applies the SQL that has not run yet, in order of name, in one transaction under a lock. */

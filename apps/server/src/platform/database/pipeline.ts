@@ -1,50 +1,71 @@
 import type pg from "pg";
+import { Batch, type PreparedStatements } from "./batch";
 import type { Connection, QueryOutcome } from "./connection";
 
 /** Starts a statement that is run only for the lock that it takes. */
 export const LOCK_ONLY = "/* lock */";
 
 const NO_ANSWER: QueryOutcome = { command: "", rowCount: null, rows: [] };
+const TRANSACTION_CONTROL = /^(begin$|commit$|rollback\b|savepoint )/;
 
 const needsNoAnswer = (text: string) =>
   text.startsWith(LOCK_ONLY) ||
   (/^(begin$|savepoint |insert |update |delete )/.test(text) && !/\breturning\b/i.test(text));
 
+const preparedOn = new WeakMap<pg.PoolClient, PreparedStatements>();
+
 /**
  * Round trips are most of what a transaction costs. So inside one, a statement with nothing to answer isn't waited
- * for: it leaves in the same packet as the next that is, and the server still runs them in order. If it fails, that
+ * for: it leaves in the same packet as the next that is, as do statements that are asked together. If it fails, that
  * next statement throws its error, the commit at the latest. To learn what a write changed, use `returning`.
  */
-export function pipelined(client: pg.PoolClient, nameOf: (text: string) => string | undefined): Connection {
-  const { stream } = client.connection;
+export function pipelined(client: pg.PoolClient): Connection {
+  const known: PreparedStatements = preparedOn.get(client) ?? new Map();
+  preparedOn.set(client, known);
   let inTransaction = false;
-  let unanswered: Promise<unknown> | undefined;
+  let unsent: Batch | undefined;
+  let leaving = false;
   let failure: unknown;
-  const remember = (error: unknown) => void (failure ??= error);
+
+  function send() {
+    if (unsent) client.query(unsent);
+    unsent = undefined;
+    leaving = false;
+  }
+
+  function fail(error: unknown): never {
+    failure ??= error;
+    throw error;
+  }
+
+  async function query(text: string, values: readonly unknown[]) {
+    if (text === "begin") inTransaction = true;
+    const waits = !inTransaction || !needsNoAnswer(text);
+    if (text === "commit" || text === "rollback") inTransaction = false;
+    if (text === "rollback" && !leaving) unsent = undefined;
+    // PostgreSQL would answer the commit of a failed transaction with a quiet rollback.
+    if (failure !== undefined && text !== "rollback") throw failure;
+
+    // Text with no values may be a script of several statements, which can't be prepared.
+    if (values.length === 0 && !TRANSACTION_CONTROL.test(text)) {
+      const earlier = unsent?.answered;
+      send();
+      await earlier;
+      return client.query(text);
+    }
+
+    const batch = (unsent ??= new Batch(known));
+    const outcome = batch.add(text, values);
+    if (!waits) return NO_ANSWER;
+    if (!leaving) process.nextTick(send);
+    leaving = true;
+    await batch.answered;
+    return outcome;
+  }
 
   return {
-    async query(text, values) {
-      if (text === "begin") inTransaction = true;
-      const waits = !inTransaction || !needsNoAnswer(text);
-      if (text === "commit" || text === "rollback") inTransaction = false;
-
-      if (!waits && !stream.writableCorked) stream.cork();
-      const answer = values?.length
-        ? client.query({ name: nameOf(text), text, values: [...values] })
-        : client.query(text);
-      if (!waits) {
-        unanswered = answer.catch(remember);
-        return NO_ANSWER;
-      }
-      if (stream.writableCorked) stream.uncork();
-
-      // Answers come in order, so the first failure is the one that is remembered.
-      const outcome = await answer.catch(remember);
-      await unanswered;
-      if (failure !== undefined && text !== "rollback") throw failure;
-      return outcome ?? NO_ANSWER;
-    },
-    // After a failure the driver can't know which statements the server has prepared.
+    query: (text, values = []) => query(text, values).catch(fail),
+    // After a failure there is no knowing which statements the server has prepared.
     release: () => client.release(failure !== undefined),
   };
 }

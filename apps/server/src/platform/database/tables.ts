@@ -21,11 +21,8 @@ export type Json<Value> = ColumnType<
   null extends Value ? string | null : string
 >;
 
-/** For `where(column, "=", anyOf(ids))`, with any number of ids. PostgreSQL plans a list anew each time, so one id goes alone. */
-export function anyOf(ids: Iterable<string>) {
-  const distinct = [...new Set(ids)];
-  return distinct.length === 1 ? sql<string>`${distinct[0]}::uuid` : sql<string>`any(${distinct}::uuid[])`;
-}
+/** For `where(column, "=", anyOf(ids))`. The subquery hides how many there are, or each list would be planned anew. */
+export const anyOf = (ids: readonly string[]) => sql<string>`any((select ${ids}::uuid[])::uuid[])`;
 
 export const platformMigrations = {
   "0001-platform": `

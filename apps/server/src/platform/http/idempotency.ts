@@ -1,10 +1,13 @@
 import { hash } from "node:crypto";
 import { sql } from "kysely";
+import { inserter } from "../database/prepared";
 import { refuse } from "../refusal";
 import { transact, type Platform, type Work } from "../scope";
 import { chore } from "../sweeps";
 
 type Attempt = { userId: string; key: string; request: string };
+
+const storeKey = inserter("idempotencyKeys");
 
 /**
  * Commits a write at most once for each key, and gives a repeat the first answer. The key is stored with the write,
@@ -19,7 +22,7 @@ export async function once(
   try {
     return await transact(platform, async (work) => {
       const answer = await write(work);
-      await work.db.insertInto("idempotencyKeys").values({ userId, key, fingerprint, answer }).execute();
+      await storeKey(work, { userId, key, fingerprint, answer });
       return answer;
     });
   } catch (error) {
