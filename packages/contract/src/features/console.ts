@@ -30,7 +30,7 @@ export const consoleRefusals = {
     "有两列都可能是“{column}”，请删除其中一列。",
   ),
   sheet_size: refusal(422, "A sheet needs 1 to {max} rows under its header.", "表头下需要有 1 到 {max} 行。"),
-  sheet_cell: refusal(422, "Row {row}, {column} “{value}”: {cause}", "第 {row} 行，{column}“{value}”：{cause}"),
+  sheet_cell: refusal(422, "Row {row}, {column}{value}: {cause}", "第 {row} 行，{column}{value}：{cause}"),
   sheet_extra_cells: refusal(
     422,
     "Row {row} has more cells than the header. Put quotes around a value with a comma in it.",
@@ -43,6 +43,7 @@ export const consoleRefusals = {
     "“{label}” has been booked or held, so it has to stay.",
     "“{label}”已有预订或占位记录，不能删除。",
   ),
+  seat_unknown: refusal(404, "No seat “{label}” is on sale.", "没有在售的座位“{label}”。"),
   quota_below_sold: refusal(
     409,
     "{count} are sold or held, so the quota can't be lower.",

@@ -1,35 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { api } from "@nightlife/contract";
 import { expect, test } from "vitest";
-import { expectBalancedBooks, party } from "../../testing/party";
-import { testServer } from "../../testing/testServer";
+import { consoleBrowser } from "../../testing/consoleBrowser";
+import { expectBalancedBooks, party, refundedTo } from "../../testing/party";
+import { outcomeOf, testServer } from "../../testing/testServer";
 import { consoleTable } from "./table";
 
 const world = await testServer();
 
-/** A browser without scripts, signed in as `who` if the console lets them. */
-async function browserOf(who) {
-  const cookies = new Map();
-  async function send(path, init = {}) {
-    const headers = { cookie: [...cookies.values()].join("; ") };
-    const response = await fetch(world.url + path, { ...init, headers, redirect: "manual" });
-    for (const line of response.headers.getSetCookie()) cookies.set(line.split("=")[0], line.split(";")[0]);
-    return {
-      status: response.status,
-      to: response.headers.get("location"),
-      text: Buffer.from(await response.arrayBuffer()).toString(),
-    };
-  }
-  const _csrf = /name="_csrf" value="([^"]+)/.exec((await send("/console/sign-in")).text)[1];
-  const post = (path, fields = {}) =>
-    send(path, { method: "POST", body: new URLSearchParams({ _csrf, _key: randomUUID(), ...fields }) });
-  if (who) {
-    const code = /<strong>(\d+)/.exec((await post("/console/sign-in/code", { phone: who.phone })).text)[1];
-    await post("/console/sign-in/verify", { phone: who.phone, code });
-  }
-  return { send, post };
-}
-
+const browserOf = (who) => consoleBrowser(world, who);
 const admin = await browserOf(world.admin);
 const mapOf = ({ id }) => world.admin.call(api.getMap, { params: { id } });
 
@@ -133,12 +112,52 @@ test("edits leave what is sold alone", async () => {
   });
 });
 
+test("a seated tier keeps a quota below its seats, wherever a seat is added", async () => {
+  const event = await world.event({ tiers: [{ name: "Stalls", priceFen: 100, quota: 2, seats: ["S1", "S2"] }] });
+  const page = `/console/events/${event.id}/tiers`;
+  const save = (quota) =>
+    admin.post(`${page}/${event.tiers[0].id}/save`, { name: "Stalls", priceFen: "1", seats: "R1, S1-S2", quota });
+  await save("2");
+  expect((await admin.send(page)).text).toMatch(/name="quota"[^>]*value="2"/);
+
+  const [buyer, { seats }] = [await world.person(), await mapOf(event)];
+  const hold = ({ id }) => outcomeOf(buyer.call(api.holdSeat, { params: { id } }));
+  expect(seats.map(({ label }) => label)).toEqual(["R1", "S1", "S2"]);
+  expect([await hold(seats[0]), await hold(seats[1]), await hold(seats[2])]).toEqual(["ok", "ok", "409 sold_out"]);
+  expect((await save("1")).text).toContain("2 are sold or held");
+  await save("");
+  expect(await hold(seats[2])).toBe("ok");
+});
+
+test("a free seat can be withdrawn, and money that comes late for it goes back", async () => {
+  const [event, buyer] = [await world.event(), await world.person()];
+  const withdraw = (seats) => admin.post(`/console/events/${event.id}/tiers/withdraw`, { seats });
+  await buyer.call(api.holdSeat, { params: { id: event.seats[1].id } });
+  const order = await buyer.call(api.placeOrder, { body: { kind: "ticket", seatIds: [event.seats[1].id] } });
+  expect((await withdraw("S2")).text).toContain("“S2” has been booked or held");
+  expect((await withdraw("S9")).text).toContain("No seat “S9” is on sale");
+
+  await world.advance(601);
+  expect((await withdraw("S2-S3")).status).toBe(303);
+  expect((await mapOf(event)).seats.map(({ label }) => label)).toEqual(["S1", "S4"]);
+  expect((await buyer.call(api.getEvent, { params: { id: event.id } })).tiers[1].quota).toBe(2);
+  await world.submit(order);
+  await expectBalancedBooks(world);
+  expect(await refundedTo(buyer)).toBe(60_000);
+});
+
 const CHINESE = "周六桌位\r\n\r\n定金（元）\t桌号\t最低消费\t人数\r\n1,000\tA1\t¥3,000.50\t4\r\n";
 test.each([
   ["a clean file", "label,capacity,minimum spend,deposit\nA1,4,3000.50,1000\n"],
   ["semicolons", 'Prices, Saturday\nDEPOSIT;Label;Min. Spend (¥);Capacity\n;;;\n1000;"A1";3000,50;4\n'],
   ["pasted rows", CHINESE],
   ["rows above a total", `${CHINESE}1,000\t合计\t3000.50\t4`],
+  ["a chat's code fence and a row of units", "```csv\n桌号,人数,低消,订金\n,人,元,(元)\nA1,4,3000.50,1000\n```"],
+  ["scientific notation", "label,capacity,minimum spend,deposit\nA1,4,3.0005E+03,1E+03"],
+  [
+    "invisible characters",
+    'label,capacity,minimum spend,deposit\n"\u001b[32mA1\u001b[0m\u200b\0\n",4\u00a0,3000.50,1000',
+  ],
   ["UTF-16", Buffer.from(`\ufeff${CHINESE}`, "utf16le")],
   [
     "GBK",
@@ -157,6 +176,8 @@ test("a bad row is named, and nothing is imported", async () => {
   const event = await world.event();
   const { error } = await putSheet(event, "label,capacity,minimum spend,deposit\nC1,4,1,1\n\nC2,4,1.234,1");
   expect(error.message).toBe("Row 4, Minimum spend “1.234”: An amount has at most two decimal places.");
+  const blank = await putSheet(event, "label,capacity,minimum spend,deposit\nC1,4,,1");
+  expect(blank.error.message).toBe("Row 2, Minimum spend: Fill this in.");
   expect((await mapOf(event)).tables).toEqual(event.tables);
 });
 

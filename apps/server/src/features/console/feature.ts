@@ -7,8 +7,9 @@ import { getMap } from "../bookings/map";
 import { lockEditable } from "./editing/event";
 import { replaceTables } from "./editing/tables";
 import { serveConsole } from "./serve";
+import { decodeSheet } from "./sheets/cells";
 import { tableSheet } from "./sheets/kinds";
-import { decodeSheet, readSheet } from "./sheets/read";
+import { readSheet } from "./sheets/read";
 
 // curl labels a file as a form unless told otherwise, and Windows labels CSV as Excel.
 const SHEET_TYPES = [

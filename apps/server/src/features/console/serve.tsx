@@ -21,7 +21,8 @@ import { FormProblems } from "./kit/typed";
 import { consoleTable } from "./table";
 
 const LANGUAGE_COOKIE = "nightlife_console_language";
-const UPLOAD_BYTES = 10 * 1024 * 1024;
+// Above what any form accepts, so that a file a little too large is refused beside its field, with the typing kept.
+const UPLOAD_BYTES = 30 * 1024 * 1024;
 
 const pathIds = z.object({ id: id.optional(), part: id.optional() });
 const queryWords = z
@@ -37,7 +38,13 @@ const queryWords = z
   .catch({});
 const formBody = z.record(z.string(), z.unknown()).catch({});
 
-function visitOf(platform: Platform, request: FastifyRequest, reply: FastifyReply, viewer: Viewer | undefined): Visit {
+function visitOf(
+  platform: Platform,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  viewer: Viewer | undefined,
+  route?: ConsoleRoute,
+): Visit {
   const query = queryWords.parse(request.query);
   const language = languageOf(query.lang ?? request.cookies[LANGUAGE_COOKIE] ?? request.headers["accept-language"]);
   if (query.lang) void reply.setCookie(LANGUAGE_COOKIE, language, { path: "/console", maxAge: 365 * 86_400 });
@@ -51,6 +58,7 @@ function visitOf(platform: Platform, request: FastifyRequest, reply: FastifyRepl
     language,
     t: (en, zh) => (language === "zh" ? zh : en),
     path: request.url.replace(/\?.*/s, ""),
+    pagePath: (route?.from ?? route)?.path.replace(":id", ids?.id ?? "") ?? "/console",
     id: ids?.id ?? "",
     part: ids?.part ?? "",
     query,
@@ -76,7 +84,8 @@ async function respond({ answer, from }: ConsoleRoute, visit: Visit) {
     const causes =
       refusal instanceof Refusal ? { [refusal.field ?? ""]: refusal.describe(visit.language).message } : refusal.causes;
     void visit.reply.status(refusal instanceof Refusal ? refusal.status : 400);
-    visit.refused = { action: visit.path, typed: visit.body, causes };
+    const areMarked = refusal instanceof FormProblems && Object.keys(causes).every((name) => name in visit.body);
+    visit.refused = { action: visit.path, typed: visit.body, causes, areMarked };
     return from.answer(visit);
   }
 }
@@ -117,6 +126,7 @@ export async function serveConsole(app: FastifyInstance, platform: Platform): Pr
     app.route({
       method: route.method,
       url: route.path,
+      config: route.access === "public" ? { multipartOptions: { limits: { files: 0 } } } : {},
       // Before the body is read, so that a stranger can't make the server take an upload.
       async onRequest(request) {
         const viewer = await viewerOf(platform, request);
@@ -126,7 +136,7 @@ export async function serveConsole(app: FastifyInstance, platform: Platform): Pr
       },
       preHandler: route.method === "POST" ? app.csrfProtection : [],
       async handler(request, reply) {
-        const visit = visitOf(platform, request, reply, viewers.get(request));
+        const visit = visitOf(platform, request, reply, viewers.get(request), route);
         return send(visit, await respond(route, visit));
       },
     });

@@ -5,6 +5,7 @@ import { floorPlanPages } from "./pages/floorPlan";
 import { logPages } from "./pages/log";
 import { menuPages } from "./pages/menu";
 import { moneyPages } from "./pages/money";
+import { partyPages } from "./pages/parties";
 import { peoplePages } from "./pages/people";
 import { performerPages } from "./pages/performers";
 import { reportPages } from "./pages/reports";
@@ -28,6 +29,7 @@ export const consoleTable: ConsoleRoute[] = [
   performerPages,
   tablePages,
   tierPages,
+  partyPages,
   peoplePages,
   supportPages,
   reportPages,

@@ -10,6 +10,8 @@ import { requireVenueStaff } from "../../venues/staff";
 
 export type EditedEvent = Awaited<ReturnType<typeof getEvent>>;
 
+export const isEditable = ({ status }: EditedEvent) => status === "draft" || status === "onSale";
+
 /** Editors of one event take turns. Its buyers never wait for them. */
 export async function lockEditable(work: Work, actor: Actor, id: string): Promise<EditedEvent> {
   await takeTurnOn(work, `edit event ${id}`);

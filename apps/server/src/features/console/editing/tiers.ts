@@ -3,13 +3,20 @@ import { sql } from "kysely";
 import { anyOf } from "../../../platform/database/tables";
 import { newId } from "../../../platform/ids";
 import { refuse } from "../../../platform/refusal";
-import type { Work } from "../../../platform/scope";
+import type { Scope, Work } from "../../../platform/scope";
 import type { Actor } from "../../accounts/adminLog";
 import { addTier } from "../../events/lifecycle";
+import { seatRanges } from "../kit/typed";
 import { logEdit, type EditedEvent } from "./event";
 
-async function requireUnusedLabels({ db }: Work, eventId: string, labels: string[], tierId?: string) {
-  const seats = await db.selectFrom("seats").select(["label", "tierId"]).where("eventId", "=", eventId).execute();
+export const seatsOf = ({ db }: Scope, eventId: string) =>
+  db.selectFrom("seats").select(["label", "tierId"]).where("eventId", "=", eventId).orderBy("position").execute();
+
+export const labelsIn = (seats: { label: string; tierId: string }[], tierId: string) =>
+  seats.filter((seat) => seat.tierId === tierId).map(({ label }) => label);
+
+async function requireUnusedLabels(work: Work, eventId: string, labels: string[], tierId?: string) {
+  const seats = await seatsOf(work, eventId);
   const wanted = new Set(labels);
   const taken = seats.find((seat) => seat.tierId !== tierId && wanted.has(seat.label));
   if (taken) refuse("place_label_taken", { label: taken.label }, "seats");
@@ -35,7 +42,13 @@ async function setSeats({ db, now }: Work, eventId: string, tierId: string, labe
   await db
     .insertInto("seats")
     .values(labels.map((label, position) => ({ id: newId(), eventId, tierId, position, label })))
-    .onConflict((conflict) => conflict.columns(["eventId", "label"]).doNothing())
+    .onConflict((conflict) =>
+      // Sales rely on a tier's positions counting from 0 with no gaps.
+      conflict
+        .columns(["eventId", "label"])
+        .doUpdateSet(({ ref }) => ({ position: ref("excluded.position") }))
+        .whereRef("seats.position", "!=", "excluded.position"),
+    )
     .execute();
 }
 
@@ -50,6 +63,16 @@ async function lockTaken({ db, now }: Work, tierId: string): Promise<number> {
   return Number(rows[0]?.taken);
 }
 
+async function seatsTaken({ db, now }: Work, tierId: string): Promise<number> {
+  const { taken } = await db
+    .selectFrom("seats")
+    .select((eb) => eb.fn.countAll<number>().as("taken"))
+    .where("tierId", "=", tierId)
+    .where(sql<boolean>`(sold or held_until > ${now})`)
+    .executeTakeFirstOrThrow();
+  return taken;
+}
+
 const tierOf = (event: EditedEvent, tierId: string) =>
   event.tiers.find(({ id }) => id === tierId) ?? refuse("not_found");
 
@@ -62,8 +85,8 @@ export async function createTier(work: Work, actor: Actor, event: EditedEvent, f
     .where("eventId", "=", event.id)
     .orderBy("position", "desc")
     .executeTakeFirst();
-  const quota = seats.length || fields.quota;
-  await addTier(work, event.id, (last?.position ?? -1) + 1, { ...fields, quota });
+  const quota = Math.min(fields.quota, seats.length || Infinity);
+  await addTier(work, event.id, (last?.position ?? -1) + 1, fields);
   await logEdit(work, actor, event, "tier.save", { name, priceFen, quota });
 }
 
@@ -76,16 +99,35 @@ export async function updateTier(
 ): Promise<void> {
   const { name, priceFen, seats } = fields;
   const { seated } = tierOf(event, tierId);
-  const quota = seated ? seats.length : fields.quota;
+  const quota = seated ? Math.min(fields.quota, seats.length) : fields.quota;
   if (seated) {
     await requireUnusedLabels(work, event.id, seats, tierId);
     await setSeats(work, event.id, tierId, seats);
-  } else {
-    const count = await lockTaken(work, tierId);
-    if (quota < count) refuse("quota_below_sold", { count }, "quota");
   }
+  const count = await (seated ? seatsTaken : lockTaken)(work, tierId);
+  if (quota < count) refuse("quota_below_sold", { count }, "quota");
   await work.db.updateTable("ticketTiers").set({ name, priceFen, quota }).where("id", "=", tierId).execute();
   await logEdit(work, actor, event, "tier.save", { name, priceFen, quota });
+}
+
+/** Takes free seats off the event's map. They keep their places on the venue's plan, for when they come back. */
+export async function withdrawSeats(work: Work, actor: Actor, event: EditedEvent, labels: string[]): Promise<void> {
+  const seats = await seatsOf(work, event.id);
+  const unknown = labels.find((label) => !seats.some((seat) => seat.label === label));
+  if (unknown !== undefined) refuse("seat_unknown", { label: unknown }, "seats");
+  const withdrawn = new Set(labels);
+  for (const { id, quota } of event.tiers) {
+    const all = labelsIn(seats, id);
+    const kept = all.filter((label) => !withdrawn.has(label));
+    if (kept.length === all.length) continue;
+    await setSeats(work, event.id, id, kept);
+    await work.db
+      .updateTable("ticketTiers")
+      .set({ quota: Math.min(quota, kept.length) })
+      .where("id", "=", id)
+      .execute();
+  }
+  await logEdit(work, actor, event, "seat.withdraw", { label: seatRanges(labels) });
 }
 
 export async function deleteTier(work: Work, actor: Actor, event: EditedEvent, tierId: string): Promise<void> {

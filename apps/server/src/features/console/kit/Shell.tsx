@@ -2,17 +2,15 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from "preact";
 import { Document } from "../../../platform/http/page";
-import { SIGN_IN_PATH } from "../access";
 import { Form, useVisit } from "./Form";
+import { samePage } from "./route";
 import { CONSOLE_STYLE } from "./style";
 
 export type Link = [href: string, label: string];
 
 function LanguageLink() {
-  const { t, path, query, reply, signedIn } = useVisit();
-  const here = reply.request.method === "POST" ? (signedIn ? "/console" : SIGN_IN_PATH) : path;
-  const search = new URLSearchParams({ ...(query.night && { night: query.night }), lang: t("zh", "en") });
-  return <a href={`${here}?${search}`}>{t("中文", "English")}</a>;
+  const visit = useVisit();
+  return <a href={samePage(visit, { lang: visit.t("zh", "en") })}>{visit.t("中文", "English")}</a>;
 }
 
 function Sections() {
@@ -32,11 +30,17 @@ function Sections() {
   return (
     <nav class="side" aria-label={t("Sections", "栏目")}>
       <strong>{t("Nightlife console", "Nightlife 控制台")}</strong>
-      {links.map(([name, label]) => (
-        <a key={name} href={`/console/${name}`} aria-current={path.startsWith(`/console/${name}`) ? "true" : undefined}>
-          {label}
-        </a>
-      ))}
+      <div class="sections">
+        {links.map(([name, label]) => (
+          <a
+            key={name}
+            href={`/console/${name}`}
+            aria-current={path.startsWith(`/console/${name}`) ? "true" : undefined}
+          >
+            {label}
+          </a>
+        ))}
+      </div>
       <LanguageLink />
       <Form action="/console/sign-in/end" submit={t("Sign out", "退出登录")} tone="plain" />
     </nav>
@@ -71,7 +75,9 @@ export function Shell({ title, about, tabs, children }: ShellProps) {
       {refused && (
         <p class="banner danger" role="alert">
           {t("That didn't go through. ", "操作未完成。")}
-          {Object.values(refused.causes).at(-1)}
+          {refused.areMarked
+            ? t("Check the marked fields.", "请检查标出的项目。")
+            : Object.values(refused.causes).at(-1)}
         </p>
       )}
       {children}

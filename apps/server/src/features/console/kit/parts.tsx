@@ -2,6 +2,7 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from "preact";
 import { useVisit } from "./Form";
+import { samePage } from "./route";
 import { shownTime } from "./typed";
 import { termOf, toneOf } from "./terms";
 
@@ -22,16 +23,19 @@ export function When({ at, zone }: { at: Date; zone: string }) {
   return <time dateTime={at.toISOString()}>{shownTime(at, zone)}</time>;
 }
 
-export function More({ cursor }: { cursor?: string | null }) {
-  const { t, query } = useVisit();
+/** A deleted account has no name and no page, and only admins can open the others'. */
+export function PersonLink({ id, nickname }: { id: string; nickname: string }) {
+  const isAdmin = useVisit().viewer.role === "admin";
+  return isAdmin && nickname ? <a href={`/console/people/${id}`}>{nickname}</a> : <>{nickname || "—"}</>;
+}
+
+export function More({ cursor, label }: { cursor?: string | null; label?: string }) {
+  const visit = useVisit();
   if (!cursor) return null;
-  const kept = Object.entries(query).filter(
-    (entry): entry is [string, string] => entry[0] !== "saved" && entry[1] !== undefined,
-  );
   return (
     <p>
-      <a class="button" href={`?${new URLSearchParams({ ...Object.fromEntries(kept), cursor })}`}>
-        {t("More", "更多")}
+      <a class="button" href={samePage(visit, { cursor })}>
+        {label ?? visit.t("More", "更多")}
       </a>
     </p>
   );
@@ -45,7 +49,7 @@ export function List<Row>({ items, nextCursor, columns, empty }: ListProps<Row>)
   return (
     <>
       <div class="scroll" tabIndex={0}>
-        <table>
+        <table class={columns.length > 2 ? "stacked" : undefined}>
           <thead>
             <tr>
               {columns.map(([title, , align]) => (
@@ -59,8 +63,8 @@ export function List<Row>({ items, nextCursor, columns, empty }: ListProps<Row>)
             {items.map((row, index) => (
               <tr key={index}>
                 {columns.map(([title, cell, align]) => (
-                  <td key={title} class={align}>
-                    {cell(row)}
+                  <td key={title} class={align} data-title={title}>
+                    <div>{cell(row)}</div>
                   </td>
                 ))}
               </tr>

@@ -14,7 +14,13 @@ export type ConsoleAccess = "public" | "staff" | "venue" | "event" | "admin";
 export type Translate = (en: string, zh: string) => string;
 
 /** A form that was refused: where it was posted, what was typed, and the causes by field. */
-export type Refused = { action: string; typed: Record<string, unknown>; causes: Record<string, string> };
+export type Refused = {
+  action: string;
+  typed: Record<string, unknown>;
+  causes: Record<string, string>;
+  /** Each cause shows beside its field. */
+  areMarked: boolean;
+};
 
 export type Visit = {
   scope: Scope;
@@ -24,6 +30,8 @@ export type Visit = {
   language: Language;
   t: Translate;
   path: string;
+  /** The page that is shown: `path`, or for a form the page that it is on. */
+  pagePath: string;
   /** The path's `:id` and `:part`. */
   id: string;
   part: string;
@@ -44,6 +52,12 @@ export type ConsoleRoute = {
   from?: ConsoleRoute;
 };
 
+/** The address of the page that is shown, with its search kept and these changes to it. */
+export function samePage({ pagePath, query }: Visit, changes: Record<string, string>): string {
+  const kept = Object.entries<string | undefined>({ ...query, saved: undefined, ...changes });
+  return `${pagePath}?${new URLSearchParams(kept.filter((entry): entry is [string, string] => entry[1] !== undefined))}`;
+}
+
 export function page(path: string, access: ConsoleAccess, answer: ConsoleRoute["answer"]): ConsoleRoute {
   return { method: "GET", path: `/console${path}`, access, answer };
 }
@@ -58,8 +72,8 @@ export function post(
   return { method: "POST", path: `${from.path}/${name}`, access, answer, from };
 }
 
-/** Makes a change once, however often its form is posted. It leads back to `from`, or to the address that `run` gives. */
-export function saveOnce(from: ConsoleRoute, visit: Visit, run: (work: Work) => Promise<unknown>): Promise<string> {
+/** Makes a change once, however often its form is posted. It leads back to its page, or to the address that `run` gives. */
+export function saveOnce(visit: Visit, run: (work: Work) => Promise<unknown>): Promise<string> {
   const sent = Object.entries(visit.body).map(([name, value]) => [
     name,
     Buffer.isBuffer(value) ? hash("sha256", value) : value,
@@ -68,7 +82,7 @@ export function saveOnce(from: ConsoleRoute, visit: Visit, run: (work: Work) => 
   const key = hash("sha256", JSON.stringify([visit.path, sent]));
   return once(visit.scope.platform, { userId: visit.viewer.id, key, request: key }, async (work) => {
     const next = await run(work);
-    return `${typeof next === "string" ? next : from.path.replace(":id", visit.id)}?saved=1`;
+    return `${typeof next === "string" ? next : visit.pagePath}?saved=1`;
   });
 }
 
@@ -82,6 +96,6 @@ export function change<Schema extends z.ZodType>(
 ): ConsoleRoute {
   return post(from, name, access, (visit) => {
     const form = parseForm(schema, visit);
-    return saveOnce(from, visit, (work) => run(work, form, visit));
+    return saveOnce(visit, (work) => run(work, form, visit));
   });
 }

@@ -25,10 +25,16 @@ export const noFields = z.object({});
 export const ticked = z.string().optional().transform(Boolean);
 
 /** A file input's bytes, if a file was chosen. */
-export const chosenFile = z
-  .unknown()
-  .optional()
-  .transform((file) => (Buffer.isBuffer(file) && file.length > 0 ? file : undefined));
+export const chosenFile = (megabytes: number) =>
+  z
+    .unknown()
+    .optional()
+    .transform((file, context) => {
+      if (!Buffer.isBuffer(file) || file.length === 0) return undefined;
+      const wording = { en: "Choose a file of at most {megabytes} MB.", zh: "请选择不超过 {megabytes} MB 的文件。" };
+      return file.length > megabytes * 1024 * 1024 ? complain(context, wording, { megabytes }) : file;
+    });
+export const PICTURE_MB = 10;
 
 /** A `datetime-local` value, still on the venue's clock. */
 export const wallTime = z.string().superRefine((typed, context) => {

@@ -8,11 +8,11 @@ import { boostEvent } from "../../catalogue/hotScore";
 import { getEvent } from "../../events/detail";
 import { cancelEvent } from "../../events/lifecycle";
 import { storeImage } from "../../media/store";
-import { copyEvent, publishEvent, updateEvent } from "../editing/event";
+import { copyEvent, isEditable, publishEvent, updateEvent } from "../editing/event";
 import { Field, Form } from "../kit/Form";
 import { Card } from "../kit/parts";
 import { change, post, saveOnce, type Visit } from "../kit/route";
-import { chosenFile, noFields, parseForm, ticked, toWallTime, wallTime } from "../kit/typed";
+import { chosenFile, noFields, parseForm, PICTURE_MB, ticked, toWallTime, wallTime } from "../kit/typed";
 import { editing, eventTab } from "./frames";
 
 async function refundProgress({ t, scope: { db }, id }: Visit) {
@@ -57,7 +57,6 @@ async function refundProgress({ t, scope: { db }, id }: Visit) {
 
 const details = eventTab("", async (visit, event, base) => {
   const { t, scope, viewer } = visit;
-  const isEditable = event.status === "draft" || event.status === "onSale";
   const boosted = await scope.db
     .selectFrom("eventBoosts")
     .select("boost")
@@ -78,7 +77,7 @@ const details = eventTab("", async (visit, event, base) => {
         </Card>
       )}
       {event.posterUrl && <img class="picture" src={event.posterUrl} alt={t("Poster", "海报")} />}
-      {isEditable && (
+      {isEditable(event) && (
         <Form
           action={`${base}/save`}
           submit={t("Save", "保存")}
@@ -105,7 +104,7 @@ const details = eventTab("", async (visit, event, base) => {
             type="file"
             accept="image/*"
             label={t("Poster", "海报")}
-            hint={t("Up to 10 MB.", "不超过 10 MB。")}
+            hint={t(`Up to ${PICTURE_MB} MB.`, `不超过 ${PICTURE_MB} MB。`)}
           />
         </Form>
       )}
@@ -117,7 +116,7 @@ const details = eventTab("", async (visit, event, base) => {
         <Field name="title" label={t("Title of the copy", "副本标题")} value={event.title} />
         <Field name="startsAt" type="datetime-local" label={t("The copy starts", "副本开始时间")} />
       </Form>
-      {isEditable && viewer.role === "admin" && (
+      {isEditable(event) && viewer.role === "admin" && (
         <>
           <Form action={`${base}/boost`} fold={t("Boost on Home", "首页加热")} submit={t("Set the boost", "设置热度")}>
             <Field
@@ -151,7 +150,7 @@ const details = eventTab("", async (visit, event, base) => {
 
 const detailsForm = eventFields
   .pick({ title: true, description: true })
-  .extend({ startsAt: wallTime, endsAt: wallTime, file: chosenFile });
+  .extend({ startsAt: wallTime, endsAt: wallTime, file: chosenFile(PICTURE_MB) });
 const confirmation = z.object({
   sure: ticked.transform(
     (sure, context) => sure || complain(context, { en: "Tick the box to confirm.", zh: "请勾选以确认。" }),
@@ -163,7 +162,7 @@ export const eventPages = [
   post(details, "save", "event", async (visit) => {
     const { file, ...form } = parseForm(detailsForm, visit);
     const poster = file && { posterUrl: (await storeImage(visit.scope.platform, null, file)).url };
-    return saveOnce(details, visit, async (work) => {
+    return saveOnce(visit, async (work) => {
       const [, actor, event] = await editing(work, visit);
       // The form drops seconds, so a time that reads the same has not been changed.
       const timeOf = (name: "startsAt" | "endsAt") =>
@@ -195,7 +194,7 @@ export const eventPages = [
     details,
     "boost",
     "admin",
-    z.object({ boost: wholeNumber(0, Number.MAX_SAFE_INTEGER) }).pipe(eventBoost),
+    z.object({ boost: wholeNumber(0, eventBoost.shape.boost.maxValue ?? 0) }),
     (work, { boost }, { viewer, id }) => boostEvent(work, viewer, id, boost),
   ),
   change(details, "cancel", "admin", confirmation, (work, _form, { viewer, id }) => cancelEvent(work, viewer, id)),

@@ -6,12 +6,25 @@ import { refuse } from "../../../platform/refusal";
 import { createEvent } from "../../events/lifecycle";
 import { selectEvents, statusOf } from "../../events/summaries";
 import { getVenue } from "../../venues/venues";
-import { Field, Form } from "../kit/Form";
+import { Field, Form, useVisit } from "../kit/Form";
 import { Badge, List, When } from "../kit/parts";
 import { inReach, newestFirst, venuesInReach } from "../kit/reach";
 import { change, page } from "../kit/route";
 import { Shell } from "../kit/Shell";
 import { wallTime } from "../kit/typed";
+
+function NoVenue() {
+  const { t, viewer } = useVisit();
+  if (viewer.role !== "admin")
+    return <p class="banner">{t("Ask an admin to add you to a venue's staff.", "请联系管理员将你加入场地员工。")}</p>;
+  return (
+    <p>
+      <a class="button filled" href="/console/venues">
+        {t("Start by adding a venue", "先添加一个场地")}
+      </a>
+    </p>
+  );
+}
 
 const events = page("/events", "staff", async (visit) => {
   const { t, scope } = visit;
@@ -20,11 +33,7 @@ const events = page("/events", "staff", async (visit) => {
   return (
     <Shell title={t("Events", "活动")}>
       {venues.length === 0 ? (
-        <p>
-          <a class="button filled" href="/console/venues">
-            {t("Start by adding a venue", "先添加一个场地")}
-          </a>
-        </p>
+        <NoVenue />
       ) : (
         <Form action="/console/events/new" fold={t("New event", "新建活动")} submit={t("Create a draft", "创建草稿")}>
           <Field name="venueId" label={t("Venue", "场地")} options={venues.map(({ id, name }) => [id, name])} />

@@ -18,6 +18,12 @@ import { change } from "../kit/route";
 import { termOf, termOptions } from "../kit/terms";
 import { venueTab } from "./frames";
 
+/** Shrinks a long label to its box. A Chinese character is about twice as wide as a Latin one. */
+function fitted(label: string, width: number, size: number) {
+  const ems = 0.65 * label.replace(/[^\x20-\u024f]/gu, "xx").length;
+  return { style: { fontSize: Math.min(size, width / ems) } };
+}
+
 export function PlanPicture({ plan }: { plan: Layout }) {
   const { t } = useVisit();
   return (
@@ -27,6 +33,11 @@ export function PlanPicture({ plan }: { plan: Layout }) {
       aria-label={t("Floor plan", "平面图")}
       viewBox={`0 0 ${plan.width} ${Math.max(plan.height, EMPTY_PLAN.height)}`}
     >
+      {placesOf(plan).length + plan.seats.length === 0 && (
+        <text x="50%" y="50%">
+          {t("Nothing is placed yet", "尚未放置任何内容")}
+        </text>
+      )}
       {placesOf(plan).map(({ kind, label, ...box }) => (
         <g key={label}>
           <rect
@@ -34,7 +45,7 @@ export function PlanPicture({ plan }: { plan: Layout }) {
             class={kind === "booth" || kind === "round" ? "place" : "area"}
             rx={kind === "round" ? box.width / 2 : 8}
           />
-          <text x={box.x + box.width / 2} y={box.y + box.height / 2}>
+          <text x={box.x + box.width / 2} y={box.y + box.height / 2} {...fitted(label, box.width, 16)}>
             {label}
           </text>
         </g>
@@ -42,7 +53,7 @@ export function PlanPicture({ plan }: { plan: Layout }) {
       {plan.seats.map(({ label, x, y, size }) => (
         <g key={label}>
           <rect class="place" x={x} y={y} width={size} height={size} rx={6} />
-          <text class="small" x={x + size / 2} y={y + size / 2}>
+          <text x={x + size / 2} y={y + size / 2} {...fitted(label, size, 10)}>
             {label}
           </text>
         </g>

@@ -4,7 +4,7 @@ import type { ComponentChildren } from "preact";
 import type { Work } from "../../../platform/scope";
 import { getEvent } from "../../events/detail";
 import { getVenue } from "../../venues/venues";
-import { lockEditable, type EditedEvent } from "../editing/event";
+import { isEditable, lockEditable, type EditedEvent } from "../editing/event";
 import { Badge, When } from "../kit/parts";
 import { page, type ConsoleAccess, type Visit } from "../kit/route";
 import { Shell, type Link } from "../kit/Shell";
@@ -47,6 +47,7 @@ export function eventTab(tab: string, content: Content<EditedEvent>) {
       [`${root}/tables`, t("Tables", "桌台")],
       [`${root}/tiers`, t("Tickets", "门票")],
       [`${root}/performers`, t("Performers", "演出阵容")],
+      [`${root}/parties`, t("Parties", "预订")],
     ];
     const about = (
       <>
@@ -60,6 +61,22 @@ export function eventTab(tab: string, content: Content<EditedEvent>) {
     );
   });
 }
+
+/** A tab of forms, which can only be read once the event is over or cancelled. */
+export const editorTab = (tab: string, content: Content<EditedEvent>) =>
+  eventTab(tab, async (visit, event, base) => (
+    <fieldset class="stack" disabled={!isEditable(event)}>
+      {!isEditable(event) && (
+        <p class="banner">
+          {visit.t(
+            "This event can't be changed any more. Copy it from its Details tab.",
+            "此活动已无法修改，可在“详情”页复制到另一晚。",
+          )}
+        </p>
+      )}
+      {await content(visit, event, base)}
+    </fieldset>
+  ));
 
 export function moneyTab(tab: string, access: ConsoleAccess, content: (visit: Visit) => Promise<ComponentChildren>) {
   return page(`/money${tab}`, access, async (visit) => {

@@ -3,16 +3,36 @@
 import { DEFAULT_TIME_ZONE, formatYuan } from "@nightlife/contract";
 import { List, When } from "../kit/parts";
 import { inReach, newestFirst } from "../kit/reach";
-import { page } from "../kit/route";
+import { page, type Translate } from "../kit/route";
 import { Shell } from "../kit/Shell";
 import { termOf } from "../kit/terms";
 
-function describe(detail: string): string {
+/** What each logged fact says to a reader. Ids and lists of stored fields say nothing, and are left out. */
+function describe(detail: string, t: Translate): string {
+  const named = (en: string, zh: string, value: unknown) => t(`${en} ${value}`, `${zh} ${value}`);
+  const wordings: Record<string, (value: unknown) => string | false> = {
+    title: String,
+    name: String,
+    label: String,
+    reason: String,
+    kind: (kind) => termOf(String(kind), t),
+    role: (role) => termOf(String(role), t),
+    isFeaturedHost: (is) => is === true && termOf("featured", t),
+    suspended: (is) => is === true && termOf("suspended", t),
+    amountFen: (fen) => formatYuan(Number(fen)),
+    priceFen: (fen) => formatYuan(Number(fen)),
+    discountFen: (fen) => named("discount", "立减", formatYuan(Number(fen))),
+    minSpendFen: (fen) => named("minimum", "最低消费", formatYuan(Number(fen))),
+    depositFen: (fen) => named("deposit", "订金", formatYuan(Number(fen))),
+    capacity: (count) => named("capacity", "人数", count),
+    quota: (count) => named("quota", "配额", count),
+    boost: (points) => named("extra points", "额外热度", points),
+    count: (count) => named("rows:", "行数", count),
+    items: (count) => named("rows:", "行数", count),
+  };
   return Object.entries(JSON.parse(detail) as Record<string, unknown>)
-    .filter(([name]) => !/Ids?$/.test(name))
-    .map(([name, value]) =>
-      name.endsWith("Fen") ? `${name.slice(0, -3)}: ${formatYuan(Number(value))}` : `${name}: ${String(value)}`,
-    )
+    .map(([name, value]) => wordings[name]?.(value))
+    .filter(Boolean)
     .join(" · ");
 }
 
@@ -27,6 +47,7 @@ export const logPages = [
       .select([
         "log.id",
         "log.at",
+        "log.actorId",
         "log.action",
         "log.detail",
         "actor.nickname",
@@ -44,17 +65,20 @@ export const logPages = [
           empty={t("Nothing has been changed yet.", "还没有操作记录。")}
           columns={[
             [t("When", "时间"), ({ at, timeZone }) => <When at={at} zone={timeZone ?? DEFAULT_TIME_ZONE} />],
-            [t("Who", "操作人"), ({ nickname, phone }) => nickname || phone || "—"],
+            [
+              t("Who", "操作人"),
+              ({ actorId, nickname, phone }) => (actorId ? nickname || phone || "—" : t("Command line", "命令行")),
+            ],
             [
               t("Change", "操作"),
               ({ action, detail }) => (
                 <>
                   {termOf(action, t)}
-                  <p class="caption soft">{describe(detail)}</p>
+                  <p class="caption soft">{describe(detail, t)}</p>
                 </>
               ),
             ],
-            [t("Of", "对象"), ({ name, subjectName, subjectPhone }) => name || subjectName || subjectPhone],
+            [t("About", "对象"), ({ name, subjectName, subjectPhone }) => name || subjectName || subjectPhone],
           ]}
         />
       </Shell>

@@ -1,20 +1,20 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { formatYuan, limits, text } from "@nightlife/contract";
+import { formatYuan } from "@nightlife/contract";
 import { z } from "zod";
 import type { Work } from "../../../platform/scope";
 import { logChange } from "../../accounts/adminLog";
-import { reopenBill } from "../../bills/closing";
 import { resolveRequest } from "../../bills/requests";
 import { audit } from "../../payments/audit";
 import { sendRefunds } from "../../payments/refunds";
 import { Field, Form } from "../kit/Form";
-import { Badge, List, More, When } from "../kit/parts";
+import { Badge, List, More, PersonLink, When } from "../kit/parts";
 import { inReach, newestFirst } from "../kit/reach";
 import { change, type Visit } from "../kit/route";
-import { termOf } from "../kit/terms";
+import { termOf, termOptions } from "../kit/terms";
 import { noFields } from "../kit/typed";
 import { moneyTab } from "./frames";
+import { ReopenForm, reopenRoute } from "./reopening";
 
 const ordersInReach = (visit: Visit) =>
   visit.scope.db
@@ -22,7 +22,7 @@ const ordersInReach = (visit: Visit) =>
     .innerJoin("events", "events.id", "orders.eventId")
     .innerJoin("venues", "venues.id", "events.venueId")
     .innerJoin("users", "users.id", "orders.userId")
-    .select(["events.title", "events.venueId", "venues.timeZone", "users.nickname"])
+    .select(["events.title", "events.venueId", "venues.timeZone", "orders.userId", "users.nickname"])
     .where(inReach(visit, "events.venueId"));
 
 const orders = moneyTab("/orders", "staff", async (visit) => {
@@ -35,13 +35,14 @@ const orders = moneyTab("/orders", "staff", async (visit) => {
     "orders.createdAt",
     "orders.providerRef",
   ]);
+  const personId = z.uuid().safeParse(visit.query.person).data;
   return (
     <List
-      {...await newestFirst(visit, "orders.id", all)}
+      {...await newestFirst(visit, "orders.id", personId ? all.where("orders.userId", "=", personId) : all)}
       empty={t("No orders yet.", "还没有订单。")}
       columns={[
         [t("When", "时间"), ({ createdAt, timeZone }) => <When at={createdAt} zone={timeZone} />],
-        [t("Guest", "客人"), ({ nickname }) => nickname],
+        [t("Guest", "客人"), ({ userId, nickname }) => <PersonLink id={userId} nickname={nickname} />],
         [
           t("For", "内容"),
           ({ kind, title, providerRef }) => (
@@ -102,6 +103,8 @@ async function retryRefund(work: Work, visit: Visit) {
   work.afterCommit(() => work.platform.sweeper.wake(sendRefunds));
 }
 
+const resolution = z.enum(["venue", "writeOff"]);
+
 const overdue = moneyTab("/overdue", "staff", async (visit) => {
   const { t, scope } = visit;
   const late = scope.db
@@ -136,32 +139,24 @@ const overdue = moneyTab("/overdue", "staff", async (visit) => {
           </h2>
           <p class="soft">
             {request.title} · {request.name} · {t("due ", "到期 ")}
-            <When at={request.dueAt} zone={request.timeZone} /> {isAdmin && request.phone}
+            <When at={request.dueAt} zone={request.timeZone} />
+            {isAdmin && request.phone && ` · ${request.phone}`}
           </p>
           {isAdmin && (
             <>
-              <div class="row">
-                <Form
-                  action={`/console/money/overdue/${id}/resolve`}
-                  hidden={{ resolution: "venue" }}
-                  submit={t("Paid at the venue", "已在现场支付")}
-                  tone="plain"
-                />
-                <Form
-                  action={`/console/money/overdue/${id}/resolve`}
-                  hidden={{ resolution: "writeOff" }}
-                  submit={t("Write off", "核销")}
-                  tone="danger"
-                />
-              </div>
               <Form
-                action={`/console/money/overdue/${outingId}/reopen`}
-                hidden={{ request: id }}
-                fold={t("Reopen the bill", "重开账单")}
-                submit={t("Reopen", "重开")}
+                action={`/console/money/overdue/${id}/resolve`}
+                fold={t("Settle it", "结清")}
+                submit={t("Record it", "确认记录")}
               >
-                <Field name="reason" label={t("Reason, which the party sees", "原因（成员可见）")} />
+                <Field
+                  name="resolution"
+                  label={t("How it ended", "处理结果")}
+                  options={termOptions(resolution.options, t)}
+                  hint={t("This can't be undone.", "此操作不可撤销。")}
+                />
               </Form>
+              <ReopenForm base="/console/money/overdue" outingId={outingId} card={id} />
             </>
           )}
         </section>
@@ -194,19 +189,9 @@ export const moneyPages = [
   refunds,
   change(refunds, ":id/retry", "admin", noFields, (work, _form, visit) => retryRefund(work, visit)),
   overdue,
-  change(
-    overdue,
-    ":id/resolve",
-    "admin",
-    z.object({ resolution: z.enum(["venue", "writeOff"]) }),
-    (work, { resolution }, { viewer, id }) => resolveRequest(work, viewer, id, resolution),
+  change(overdue, ":id/resolve", "admin", z.object({ resolution }), (work, form, { viewer, id }) =>
+    resolveRequest(work, viewer, id, form.resolution),
   ),
-  change(
-    overdue,
-    ":id/reopen",
-    "admin",
-    z.object({ reason: text(limits.reason, 1) }),
-    (work, { reason }, { viewer, id }) => reopenBill(work, viewer, id, reason),
-  ),
+  reopenRoute(overdue),
   auditReport,
 ];

@@ -13,7 +13,7 @@ import { newestFirst, pageWanted } from "../kit/reach";
 import { change, page } from "../kit/route";
 import { Shell } from "../kit/Shell";
 import { termOptions } from "../kit/terms";
-import { ticked, wallTime } from "../kit/typed";
+import { FormProblems, ticked, wallTime } from "../kit/typed";
 
 function matching(typed: string) {
   const phone = normalisePhone(typed) ?? (/\p{L}/u.test(typed) ? "" : digitsOf(typed));
@@ -64,8 +64,21 @@ const person = page("/people/:id", "admin", async (visit) => {
   const { t, scope, id } = visit;
   const user = await getUser(scope, id);
   const base = `/console/people/${id}`;
+  const venues = await scope.db
+    .selectFrom("venueStaff")
+    .innerJoin("venues", "venues.id", "venueStaff.venueId")
+    .select("venues.name")
+    .where("userId", "=", id)
+    .orderBy("venues.name")
+    .execute();
+  const places = venues.map(({ name }) => name).join(" · ");
   return (
     <Shell title={user.nickname || user.phone} about={[user.phone, user.city].filter(Boolean).join(" · ")}>
+      <p>
+        <a class="button" href={`/console/money/orders?person=${id}`}>
+          {t("Their orders", "查看订单")}
+        </a>
+      </p>
       <Card title={t("Access", "权限")}>
         <Form action={`${base}/save`} submit={t("Save", "保存")}>
           <Field
@@ -73,7 +86,11 @@ const person = page("/people/:id", "admin", async (visit) => {
             label={t("Role", "角色")}
             value={user.role}
             options={termOptions(role.options, t)}
-            hint={t("Give a manager a venue on its Staff tab.", "请在场地的“员工”页为经理分配场地。")}
+            hint={
+              places
+                ? t(`Works at ${places}.`, `任职于 ${places}。`)
+                : t("Give a manager a venue on its Staff tab.", "请在场地的“员工”页为经理分配场地。")
+            }
           />
           <Field
             name="isFeaturedHost"
@@ -132,9 +149,13 @@ export const peoplePages = [
     "save",
     "admin",
     z.object({ role, isFeaturedHost: ticked, suspended: ticked }),
-    (work, form, { viewer, id }) => changeStanding(work, viewer, id, form),
+    // A guest keeps no venues, so that a later promotion doesn't bring the old ones back.
+    (work, form, { viewer, id }) =>
+      changeStanding(work, viewer, id, { ...form, ...(form.role === "user" && { venueIds: [] }) }),
   ),
-  change(person, "coupon", "admin", couponForm, (work, form, { viewer, id }) =>
-    issueCoupon(work, viewer, { ...form, userId: id }),
-  ),
+  change(person, "coupon", "admin", couponForm, (work, form, { viewer, t, id }) => {
+    if (form.expiresAt <= work.now)
+      throw new FormProblems({ expiresAt: t("Choose a time in the future.", "请选择将来的时间。") });
+    return issueCoupon(work, viewer, { ...form, userId: id });
+  }),
 ];

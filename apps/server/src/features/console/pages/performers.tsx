@@ -7,8 +7,8 @@ import { storeImage } from "../../media/store";
 import { updateEvent } from "../editing/event";
 import { Field, Form, useVisit } from "../kit/Form";
 import { change, post, saveOnce } from "../kit/route";
-import { chosenFile, parseForm } from "../kit/typed";
-import { editing, eventTab } from "./frames";
+import { chosenFile, parseForm, PICTURE_MB } from "../kit/typed";
+import { editing, editorTab } from "./frames";
 
 function PerformerFields({ name, bio, photoUrl }: Partial<Performer>) {
   const { t } = useVisit();
@@ -22,7 +22,7 @@ function PerformerFields({ name, bio, photoUrl }: Partial<Performer>) {
   );
 }
 
-const performers = eventTab("/performers", ({ t }, event, base) => (
+const performers = editorTab("/performers", ({ t }, event, base) => (
   <>
     {event.performers.map((each) => (
       <Form
@@ -51,14 +51,16 @@ const performers = eventTab("/performers", ({ t }, event, base) => (
   </>
 ));
 
-const performerForm = performer.pick({ name: true, bio: true }).extend({ was: z.string(), file: chosenFile });
+const performerForm = performer
+  .pick({ name: true, bio: true })
+  .extend({ was: z.string(), file: chosenFile(PICTURE_MB) });
 
 export const performerPages = [
   performers,
   post(performers, "save", "event", async (visit) => {
     const { was, file, ...fields } = parseForm(performerForm, visit);
     const photo = file && { photoUrl: (await storeImage(visit.scope.platform, null, file)).url };
-    return saveOnce(performers, visit, async (work) => {
+    return saveOnce(visit, async (work) => {
       const [, actor, event] = await editing(work, visit);
       if (fields.name !== was && event.performers.some(({ name }) => name === fields.name))
         refuse("place_label_taken", { label: fields.name }, "name");

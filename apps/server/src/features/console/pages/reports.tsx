@@ -1,13 +1,20 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { DEFAULT_TIME_ZONE } from "@nightlife/contract";
+import { DEFAULT_TIME_ZONE, type ReportKind } from "@nightlife/contract";
 import { dismissReport, listReports, removeReported } from "../../moderation/reports";
 import { Form } from "../kit/Form";
-import { Badge, More, When } from "../kit/parts";
+import { Badge, More, PersonLink, When } from "../kit/parts";
 import { pageWanted } from "../kit/reach";
 import { change, page } from "../kit/route";
 import { Shell } from "../kit/Shell";
 import { noFields } from "../kit/typed";
+
+const REMEDIES: Record<ReportKind, [en: string, zh: string]> = {
+  post: ["Remove the post", "移除动态"],
+  message: ["Remove the message", "移除消息"],
+  outing: ["Hide the outing and its words", "隐藏组局及其文字"],
+  person: ["Suspend the account", "停用账号"],
+};
 
 const reports = page("/reports", "admin", async (visit) => {
   const { t } = visit;
@@ -18,11 +25,11 @@ const reports = page("/reports", "admin", async (visit) => {
       {items.map(({ id, kind, reason, author, reporter, text, note, imageUrls, createdAt }) => (
         <section key={id} class="card stack">
           <div class="row">
-            <a href={`/console/people/${author.id}`}>{author.nickname || "—"}</a>
+            <PersonLink {...author} />
             <Badge of={kind} />
             <Badge of={reason} />
           </div>
-          <p class="bubble">{text}</p>
+          {text && <p class="bubble">{text}</p>}
           {imageUrls.length > 0 && (
             <div class="row">
               {imageUrls.map((url) => (
@@ -32,10 +39,11 @@ const reports = page("/reports", "admin", async (visit) => {
           )}
           <p class="caption soft">
             {t("Reported by ", "举报人：")}
-            {reporter.nickname} · <When at={createdAt} zone={DEFAULT_TIME_ZONE} /> {note}
+            <PersonLink {...reporter} /> · <When at={createdAt} zone={DEFAULT_TIME_ZONE} />
           </p>
+          {note && <p>“{note}”</p>}
           <div class="row">
-            <Form action={`/console/reports/${id}/remove`} submit={t("Remove it", "移除内容")} tone="danger" />
+            <Form action={`/console/reports/${id}/remove`} submit={t(...REMEDIES[kind])} tone="danger" />
             <Form action={`/console/reports/${id}/dismiss`} submit={t("Dismiss", "驳回")} tone="plain" />
           </div>
         </section>

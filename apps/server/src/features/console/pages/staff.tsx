@@ -4,16 +4,17 @@ import { z } from "zod";
 import type { Scope } from "../../../platform/scope";
 import { requirePhone } from "../../accounts/signInCodes";
 import { changeStanding, findOrCreateUser } from "../../accounts/users";
-import { activeStaff } from "../../venues/staff";
 import { Field, Form } from "../kit/Form";
-import { Badge, Card, List } from "../kit/parts";
+import { Badge, Card, List, PersonLink } from "../kit/parts";
 import { change } from "../kit/route";
 import { noFields } from "../kit/typed";
 import { venueTab } from "./frames";
 
 const staff = venueTab("/staff", async ({ t, scope, viewer }, venue, base) => {
-  const people = await activeStaff(scope)
-    .select(["users.id", "nickname", "phone", "role"])
+  const people = await scope.db
+    .selectFrom("venueStaff")
+    .innerJoin("users", "users.id", "venueStaff.userId")
+    .select(["users.id", "nickname", "phone", "role", "suspendedAt"])
     .where("venueId", "=", venue.id)
     .orderBy("users.id")
     .execute();
@@ -24,9 +25,9 @@ const staff = venueTab("/staff", async ({ t, scope, viewer }, venue, base) => {
         items={people}
         empty={t("No staff yet. A booked table needs a manager to host it.", "还没有员工。已订的桌台需要经理接待。")}
         columns={[
-          [t("Name", "昵称"), ({ nickname }) => nickname || "—"],
+          [t("Name", "昵称"), (person) => <PersonLink {...person} />],
           [t("Phone", "手机号"), ({ phone }) => phone],
-          [t("Role", "角色"), ({ role }) => <Badge of={role} />],
+          [t("Role", "角色"), ({ role, suspendedAt }) => <Badge of={suspendedAt ? "suspended" : role} />],
           [
             "",
             ({ id }) => isAdmin && <Form action={`${base}/${id}/remove`} submit={t("Remove", "移除")} tone="danger" />,

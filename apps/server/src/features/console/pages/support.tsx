@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { DEFAULT_TIME_ZONE, limits, text } from "@nightlife/contract";
+import { DEFAULT_TIME_ZONE, limits, messageLine, text } from "@nightlife/contract";
 import { z } from "zod";
 import { listSupportThreads, readSupportThread, replyAsSupport } from "../../chat/support";
 import { Field, Form } from "../kit/Form";
@@ -18,7 +18,7 @@ const inbox = page("/support", "admin", async (visit) => {
         empty={t("Nobody has written to support.", "还没有人联系客服。")}
         columns={[
           [t("From", "用户"), ({ id, nickname, phone }) => <a href={`/console/support/${id}`}>{nickname || phone}</a>],
-          [t("Latest", "最新消息"), ({ preview }) => preview],
+          [t("Latest", "最新消息"), ({ preview }) => <p class="brief">{preview || t("Photo", "图片")}</p>],
           [t("When", "时间"), ({ lastAt }) => <When at={lastAt} zone={DEFAULT_TIME_ZONE} />],
           [t("State", "状态"), ({ waiting }) => <Badge of={waiting ? "waiting" : "answered"} />],
         ]}
@@ -27,21 +27,31 @@ const inbox = page("/support", "admin", async (visit) => {
   );
 });
 
-const thread = page("/support/:id", "admin", async ({ t, scope, id, query }) => {
+const thread = page("/support/:id", "admin", async ({ t, scope, id, query, language }) => {
   const { nickname, phone, userId, messages, nextCursor } = await readSupportThread(scope, id, query.cursor);
   return (
     <Shell title={nickname || t("Support", "客服")} about={<a href={`/console/people/${userId}`}>{phone}</a>}>
-      <More cursor={nextCursor} />
+      <More cursor={nextCursor} label={t("Earlier messages", "更早的消息")} />
       <div class="stack">
         {messages.map((message) => (
           <div key={message.id} class={message.senderId === userId ? "bubble" : "bubble ours"}>
-            <p>{message.text}</p>
+            {message.imageUrl && (
+              <a href={message.imageUrl}>
+                <img class="picture" src={message.imageUrl} alt={t("Photo", "图片")} />
+              </a>
+            )}
+            <p>{messageLine(message, language)}</p>
             <p class="caption">
               <When at={message.sentAt} zone={DEFAULT_TIME_ZONE} />
             </p>
           </div>
         ))}
       </div>
+      <p>
+        <a class="button" href={`/console/support/${id}`}>
+          {t("Check for new messages", "查看新消息")}
+        </a>
+      </p>
       <Form action={`/console/support/${id}/reply`} submit={t("Send", "发送")}>
         <Field name="text" type="lines" label={t("Reply", "回复")} />
       </Form>

@@ -12,7 +12,7 @@ import { noFields, ticked } from "../kit/typed";
 import { importRoutes, SheetForm } from "../sheets/importing";
 import { tableSheet, typedTable } from "../sheets/kinds";
 import { PlanPicture } from "./floorPlan";
-import { editing, eventTab } from "./frames";
+import { editing, editorTab } from "./frames";
 
 const columns = ({ t }: Visit): Column<TableFields>[] => [
   [t("Label", "桌号"), ({ label }) => label],
@@ -37,7 +37,7 @@ function TermFields({ table }: { table?: TableFields }) {
   );
 }
 
-const tables = eventTab("/tables", async ({ t, scope, viewer }, event, base) => {
+const tables = editorTab("/tables", async ({ t, scope, viewer }, event, base) => {
   const map = await getMap(scope, viewer, event.id);
   return (
     <div class="halves">

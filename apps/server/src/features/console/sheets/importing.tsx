@@ -8,9 +8,10 @@ import { List, type Column } from "../kit/parts";
 import { change, post, type ConsoleRoute, type Visit } from "../kit/route";
 import { Shell } from "../kit/Shell";
 import { chosenFile, parseForm } from "../kit/typed";
-import { decodeSheet, readSheet, type SheetColumn, type SheetKind } from "./read";
+import { decodeSheet } from "./cells";
+import { readSheet, type SheetColumn, type SheetKind } from "./read";
 
-const sheetForm = z.object({ rows: z.string().default(""), file: chosenFile });
+const sheetForm = z.object({ rows: z.string().default(""), file: chosenFile(1) });
 
 export function SheetForm<Row>({ kind, base }: { kind: SheetKind<Row>; base: string }) {
   const { t, language } = useVisit();
@@ -48,7 +49,7 @@ export function importRoutes<Row>(from: ConsoleRoute, { kind, columns, save }: I
     const { rows, file } = parseForm(sheetForm, visit);
     const text = file ? decodeSheet(file) : rows;
     const items = readSheet(kind, text, visit.language);
-    const base = from.path.replace(":id", visit.id);
+    const base = visit.pagePath;
     return (
       <Shell
         title={t("Preview", "预览")}
@@ -57,17 +58,19 @@ export function importRoutes<Row>(from: ConsoleRoute, { kind, columns, save }: I
           "尚未保存。保存后将以这些内容替换整个列表。",
         )}
       >
-        <List items={items} columns={columns(visit)} />
         <div class="row">
           <Form
             action={`${base}/import`}
-            hidden={{ rows: text }}
+            // A page can't carry NUL.
+            hidden={{ rows: text.replaceAll("\0", " ") }}
+            upload
             submit={t(`Save all ${items.length}`, `保存全部 ${items.length} 行`)}
           />
           <a class="button" href={base}>
             {t("Cancel", "取消")}
           </a>
         </div>
+        <List items={items} columns={columns(visit)} />
       </Shell>
     );
   });

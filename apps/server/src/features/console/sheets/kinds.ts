@@ -8,13 +8,19 @@ const headCount = z
   .transform((typed): string | number => typed.trim().replace(/([.,]0{1,2}|\s*[人位])$/, ""))
   .pipe(wholeNumber(1, 100));
 
+/** A spreadsheet may write 12800 as "1.28E+04". */
+const price = z
+  .string()
+  .transform((typed) => (/^\d(\.\d+)?E\+\d\d?$/i.test(typed) ? String(Number(typed)) : typed))
+  .pipe(typedYuan);
+
 export const typedTable = z.object({
   label: placeLabel,
   capacity: headCount,
-  minSpendFen: typedYuan,
-  depositFen: typedYuan,
+  minSpendFen: price,
+  depositFen: price,
 });
-export const typedMenuItem = menuItem.extend({ unitFen: typedYuan });
+export const typedMenuItem = menuItem.extend({ unitFen: price });
 
 export const tableSheet: SheetKind<TableFields> = {
   columns: {
