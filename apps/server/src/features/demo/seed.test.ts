@@ -25,7 +25,7 @@ test("the demo starts on the real time, with sound books and every account", asy
   expect(offsetAfterSeeding).toBe(0);
   await expectSoundBooks();
   const { accounts } = (await world.call(api.getServerInfo)).demo;
-  expect(accounts.map(({ kind }) => kind)).toEqual(Object.keys(DEMO_PHONES));
+  expect(accounts.map(({ phone }) => phone)).toEqual(Object.values(DEMO_PHONES));
 });
 
 test("its events are marked as made up, and have posters and every table on their venue's plan", async () => {
@@ -55,6 +55,14 @@ test("the guest has a live table, a ticket for the door, outings to join and a b
   const [{ code }] = (await guest.call(api.listMyTickets)).items;
   expect((await manager.call(api.admitTicket, { body: { code } })).outcome).toBe("admitted");
   expect((await guest.call(api.listOutings)).items.map(({ state }) => state)).toEqual(["open", "open", "open", "open"]);
+});
+
+test("the manager can hand the live table to the second manager", async () => {
+  const second = await world.signIn(DEMO_PHONES.secondManager);
+  const params = { id: (await guest.call(api.listMyOutings)).items.find(({ state }) => state === "live").id };
+  await manager.call(api.handOver, { params, body: { managerId: second.id } });
+  await second.call(api.addItem, { params, body: { name: "Highball", qty: 1, unitFen: 7800 } });
+  expect((await guest.call(api.getBill, { params })).items).toHaveLength(4);
 });
 
 test("a newcomer can live the next night through, with the accounts on offer", async () => {
