@@ -6,16 +6,28 @@ import type { Scope } from "../../platform/scope";
 import { listTiers } from "../events/detail";
 import { toEventSummary } from "../events/summaries";
 import { onSaleAt, selectListed, upcomingAt } from "./listed";
-import { hasWords, inCity } from "./search";
+import { hasWords, inCity, type Searchable } from "./search";
 
-const searchable = sql`concat_ws(' ', events.title, venues.name,
-  translate(jsonb_path_query_array(events.performers, '$[*].name')::text, '[]",', ''))`;
+// The expression of the search index, to the letter.
+const EVENT_WORDS = sql`events.title || ' ' || translate(jsonb_path_query_array(events.performers, '$[*].name')::text, '[]",', '')`;
+
+export const eventsWithKeys: Searchable["candidates"] = (keys, now) => sql`
+  select id from events where search_keys(${EVENT_WORDS}) @> ${keys} and ${onSaleAt(now)}
+  union all
+  select events.id from venues join events on events.venue_id = venues.id
+  where search_keys(venues.name) @> ${keys} and ${onSaleAt(now)}`;
+
+const searchable = {
+  id: sql`events.id`,
+  text: sql`(${EVENT_WORDS} || ' ' || venues.name)`,
+  candidates: eventsWithKeys,
+};
 
 export async function listEvents(scope: Scope, viewerId: string, { city, date, q, ...page }: EventFilters & PageQuery) {
   let query = selectListed(scope, viewerId).select("events.performers").where(upcomingAt(scope.now));
   if (city) query = query.where(inCity(city));
   if (date) query = query.where("events.night", "=", date);
-  if (q) query = query.where(hasWords(searchable, q));
+  if (q) query = query.where(await hasWords(scope, searchable, q));
   const after = idCursor(page);
   if (after)
     query = query.where(

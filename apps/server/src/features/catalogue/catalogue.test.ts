@@ -1,5 +1,6 @@
 import { addNights, api } from "@nightlife/contract";
 import { expect, test } from "vitest";
+import { newId } from "../../platform/ids";
 import { outcomeOf, testServer } from "../../testing/testServer";
 
 const world = await testServer();
@@ -41,6 +42,25 @@ test("search reads titles, venues and performers, in any script, width or case, 
   expect(await found("\\")).toEqual(["low_end \\ 100 proof"]);
   expect(await found("secret")).toEqual([]);
   expect(await found("")).toHaveLength(3);
+});
+
+test("a word that too many events have to look up is found all the same", async () => {
+  const { id } = await world.event({ venueId: await venueIn("Lhasa"), title: "Yak rave" });
+  const first = await world.platform.db.selectFrom("events").selectAll().where("id", "=", id).executeTakeFirst();
+  const copy = (title) => ({ ...first, id: newId(), title, performers: "[]" });
+  const copies = [...Array.from({ length: 250 }, () => copy("Yak rave")), copy("Yak rave II")];
+  await world.platform.db.insertInto("events").values(copies).execute();
+
+  expect(await titlesOf(api.listEvents, { q: "rave ii" })).toEqual(["Yak rave II"]);
+  expect(await titlesOf(api.listEvents, { q: "yak", cursor: copies.at(-2).id })).toEqual(["Yak rave II"]);
+  await world.platform.db
+    .deleteFrom("events")
+    .where(
+      "id",
+      "in",
+      copies.map((event) => event.id),
+    )
+    .execute();
 });
 
 test("the list has only events on sale, soonest first, a page at a time", async () => {

@@ -14,4 +14,15 @@ export const migrations = {
     create index on events (ends_at) include (starts_at) where status = 'onSale';
     create index on events (hot_score desc) where status = 'onSale';
   `,
+  // Trigrams can't serve Chinese words of one or two characters. The cost keeps the planner on the indexes.
+  "2100-event-search": `
+    create function search_keys(words text) returns text[] language sql immutable parallel safe cost 10000
+      return array(
+        select distinct substr(folded, place, width)
+        from lower(normalize(words, nfkc)) folded, generate_series(1, length(folded)) place, generate_series(1, 2) width);
+    create index on venues using gin (search_keys(name)) with (fastupdate = off);
+    create index on events
+      using gin (search_keys(title || ' ' || translate(jsonb_path_query_array(performers, '$[*].name')::text, '[]",', '')))
+      with (fastupdate = off) where status = 'onSale';
+  `,
 };

@@ -2,12 +2,25 @@ import type { OutingFilters } from "@nightlife/contract";
 import { sql, type RawBuilder } from "kysely";
 import { idCursor, toPage, type PageQuery } from "../../platform/paging";
 import type { Scope } from "../../platform/scope";
+import { eventsWithKeys } from "../catalogue/browse";
 import { upcomingAt } from "../catalogue/listed";
-import { hasWords, inCity, likelyMet } from "../catalogue/search";
+import { hasWords, inCity, likelyMet, type Searchable } from "../catalogue/search";
 import { notBlocked } from "../moderation/blocks";
 import { selectOutings, toSummaries } from "../outings/summaries";
 
-const searchable = sql`concat_ws(' ', outings.title, outings.note, hosts.nickname, events.title, venues.name)`;
+const IS_LISTED = sql<boolean>`outings.visibility = 'public' and outings.phase = 'open'`;
+
+const searchable: Searchable = {
+  id: sql`outings.id`,
+  text: sql`concat_ws(' ', outings.title, outings.note, hosts.nickname, events.title, venues.name)`,
+  candidates: (keys, now) => sql`
+    select id from outings where search_keys(title || ' ' || note) @> ${keys} and ${IS_LISTED}
+    union all
+    select id from outings where ${IS_LISTED} and event_id = any(array(${eventsWithKeys(keys, now)}))
+    union all
+    select id from outings where ${IS_LISTED}
+      and initiator_id = any(array(select id from users where search_keys(nickname) @> ${keys}))`,
+};
 
 // `derive` has these two rules for one row; a filter needs them in SQL. A public outing always has a paid table.
 const seatsLeftAt = (now: Date) => sql<number>`greatest(0, least(outings.max_people, bookings.capacity)
@@ -18,7 +31,8 @@ const shareFen = sql<number>`case when outings.shares_enabled
 const SOONEST = sql`events.starts_at, outings.id`;
 
 /** The ids of those that match, soonest first. PostgreSQL drops the left joins that no filter uses. */
-function matching({ db, now }: Scope, viewerId: string, asked: OutingFilters) {
+async function matching(scope: Scope, viewerId: string, asked: OutingFilters) {
+  const { db, now } = scope;
   const { city, date, q, minSeats, maxShareFen, eventId, initiatorId } = asked;
   let query = db
     .selectFrom("events")
@@ -27,12 +41,12 @@ function matching({ db, now }: Scope, viewerId: string, asked: OutingFilters) {
     .leftJoin("venues", "venues.id", "events.venueId")
     .leftJoin("bookings", "bookings.id", "outings.bookingId")
     .select("outings.id")
-    .where(sql<boolean>`outings.visibility = 'public' and outings.phase = 'open'`)
+    .where(IS_LISTED)
     .where(upcomingAt(now))
     .where(notBlocked(viewerId, "outings.initiatorId"));
   if (city) query = query.where(inCity(city));
   if (date) query = query.where("events.night", "=", date);
-  if (q) query = query.where(hasWords(searchable, q));
+  if (q) query = query.where(await hasWords(scope, searchable, q));
   if (minSeats) query = query.where(likelyMet(sql`${seatsLeftAt(now)} >= ${minSeats}`));
   if (maxShareFen !== undefined) query = query.where(likelyMet(sql`${shareFen} <= ${maxShareFen}`));
   if (eventId) query = query.where("outings.eventId", "=", eventId);
@@ -40,8 +54,9 @@ function matching({ db, now }: Scope, viewerId: string, asked: OutingFilters) {
   return query.orderBy(SOONEST);
 }
 
-/** A page of the outings that this viewer may browse, in three queries. */
+/** A page of the outings that this viewer may browse, in a fixed number of queries. */
 export async function listPublicOutings(scope: Scope, viewerId: string, asked: OutingFilters & PageQuery) {
+  const query = await matching(scope, viewerId, asked);
   const after = idCursor(asked);
   const ofCursor = (columns: RawBuilder<unknown>) => sql`(select ${columns} from outings
     join events on events.id = outings.event_id join users hosts on hosts.id = outings.initiator_id where outings.id = ${after})`;
@@ -50,9 +65,7 @@ export async function listPublicOutings(scope: Scope, viewerId: string, asked: O
 
   // Each run walks the events in order of start and stops at a page, however many outings there are.
   const run = (where: RawBuilder<unknown>) =>
-    sql`array(${matching(scope, viewerId, asked)
-      .where(sql<boolean>`(${where})`)
-      .limit(sql.lit(asked.limit + 1))})`;
+    sql`array(${query.where(sql<boolean>`(${where})`).limit(sql.lit(asked.limit + 1))})`;
   const featured = sql`hosts.is_featured_host and ${cursorIsFeatured} and ${pastCursor}`;
   const others = sql`not hosts.is_featured_host and (${cursorIsFeatured} or ${pastCursor})`;
   const ids = asked.order === "featured" ? sql`${run(featured)} || ${run(others)}` : run(pastCursor);
