@@ -5,7 +5,7 @@ import { idCursor, toPage, type PageQuery } from "../../platform/paging";
 import type { Scope } from "../../platform/scope";
 import { listTiers } from "../events/detail";
 import { toEventSummary } from "../events/summaries";
-import { onSaleAt, selectListed, upcomingAt } from "./listed";
+import { earliestStartAt, onSaleAt, selectListed, upcomingAt } from "./listed";
 import { hasWords, inCity, type Searchable } from "./search";
 
 // The expression of the search index, to the letter.
@@ -46,6 +46,12 @@ export async function listEvents(scope: Scope, viewerId: string, { city, date, q
 export function getEventChoices({ db, now }: Scope) {
   const cities = sql<string[]>`array(
     select distinct city from venues where exists (select from events where venue_id = venues.id and ${onSaleAt(now)} offset 0) order by city)`;
-  const nights = sql<string[]>`array(select night from events where ${onSaleAt(now)} group by night order by night)`;
+  // It hops from each night to the next, however many events a night has. Three days back is early enough in any zone.
+  const nights = sql<string[]>`array(
+    with recursive hop(night, found) as (
+      select to_char(${earliestStartAt(now)} - interval '3 days', 'YYYY-MM-DD'), false
+      union all
+      select (select min(night) from events where night > hop.night and ${onSaleAt(now)}), true from hop where night is not null)
+    select night from hop where found and night is not null)`;
   return db.selectNoFrom([cities.as("cities"), nights.as("nights")]).executeTakeFirstOrThrow();
 }

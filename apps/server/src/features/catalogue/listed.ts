@@ -13,9 +13,13 @@ export const selectListed = (scope: Scope, viewerId: string) =>
 
 export const onSaleAt = (now: Date) => sql<boolean>`(events.status = 'onSale' and events.ends_at > ${now})`;
 
-/** The same, for a list in order of start: it also lets the index skip the past. `offset 0` keeps the inner scan on its own index. */
-export const upcomingAt = (now: Date) => sql<boolean>`(${onSaleAt(now)} and events.starts_at >= (
-  select min(starts_at) from (select starts_at from events where ${onSaleAt(now)} offset 0) on_sale))`;
+/** Nothing that is still on sale began before this. */
+export const earliestStartAt = (now: Date) =>
+  sql<Date>`(${now}::timestamptz - (select max(ends_at - starts_at) from events where status = 'onSale'))`;
+
+/** The same as `onSaleAt`, for a list in order of start: it also lets the index skip the past. */
+export const upcomingAt = (now: Date) =>
+  sql<boolean>`(${onSaleAt(now)} and events.starts_at > ${earliestStartAt(now)})`;
 
 export const toListed = ({ now }: Scope, rows: InferResult<ReturnType<typeof selectListed>>) =>
   rows.map((row) => toEventSummary(row, now));

@@ -25,4 +25,8 @@ export const migrations = {
       using gin (search_keys(title || ' ' || translate(jsonb_path_query_array(performers, '$[*].name')::text, '[]",', '')))
       with (fastupdate = off) where status = 'onSale';
   `,
+  "2120-upcoming": `
+    create index on events ((ends_at - starts_at)) where status = 'onSale';
+    create index on events (night) include (ends_at) where status = 'onSale';
+  `,
 };

@@ -55,11 +55,12 @@ const LIKENESS = { performer: 6, venue: 3, saved: 1 };
 export function listRecommended(scope: Scope, viewer: Viewer, page: PageQuery) {
   const saved = sql`from want_to_go join events saved on saved.id = event_id`;
   const mine = sql`where user_id = ${viewer.id}`;
-  const likedPerformers = sql`array(select jsonb_array_elements(saved.performers) ->> 'name' ${saved} ${mine})`;
+  const likedPerformers = sql`array(
+    select distinct jsonb_build_array(jsonb_build_object('name', jsonb_array_elements(saved.performers) -> 'name')) ${saved} ${mine})`;
   const score = sql`ln(1 + events.hot_score) / ln(2)
     + ${sql.lit(LIKENESS.saved)} * (events.id in (select saved.id ${saved} ${mine}))::int
     + ${sql.lit(LIKENESS.venue)} * (events.venue_id in (select saved.venue_id ${saved} ${mine}))::int
-    + ${sql.lit(LIKENESS.performer)} * (array(select jsonb_array_elements(events.performers) ->> 'name') && ${likedPerformers})::int`;
+    + ${sql.lit(LIKENESS.performer)} * (events.performers @> any(${likedPerformers}))::int`;
 
   let query = selectListed(scope, viewer.id).where(onSaleAt(scope.now));
   if (viewer.city) query = query.where(inCity(viewer.city));
