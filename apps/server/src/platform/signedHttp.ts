@@ -16,7 +16,7 @@ export function signatureFor(secret: string, payload: string, messageId: string,
   };
 }
 
-/** Posts signed JSON and gives the JSON answer. Anything but 2xx throws. Never call it inside a transaction. */
+/** Posts signed JSON and gives the JSON answer, if there is one. Anything but 2xx throws. Never call it inside a transaction. */
 export async function postSigned(url: string, secret: string, message: object, messageId = newId()): Promise<unknown> {
   const payload = JSON.stringify(message);
   const { statusCode, body } = await request(url, {
@@ -27,7 +27,12 @@ export async function postSigned(url: string, secret: string, message: object, m
   });
   const answer = await body.text();
   if (statusCode >= 300) throw new Error(`${new URL(url).pathname} answered ${statusCode}`);
-  return answer === "" ? undefined : JSON.parse(answer);
+  try {
+    return JSON.parse(answer);
+  } catch {
+    // A bare "OK" is success too.
+    return undefined;
+  }
 }
 
 function verify(secret: string, payload: string, headers: IncomingHttpHeaders): unknown {
