@@ -1,7 +1,7 @@
 import { execFile } from "node:child_process";
 import { existsSync } from "node:fs";
-import { cp, mkdir } from "node:fs/promises";
-import { join } from "node:path";
+import { cp, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { dirname, join, resolve } from "node:path";
 import { promisify } from "node:util";
 import type { Config } from "../platform/config";
 import { StartupError } from "../platform/startupError";
@@ -27,9 +27,17 @@ async function postgresTool(program: string, databaseUrl: string, options: strin
 export async function backUp(folder: string, env: Config["env"]): Promise<void> {
   const { DATABASE_URL, MEDIA_DIR } = readSettings(storageSettings, env);
   if (existsSync(folder)) throw new StartupError(`${folder} exists already. Name a new folder.`);
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  await postgresTool("pg_dump", DATABASE_URL, ["--format=custom", `--file=${join(folder, DUMP)}`]);
-  await cp(MEDIA_DIR, join(folder, MEDIA), { recursive: true });
+  if (!existsSync(MEDIA_DIR)) throw new StartupError(`MEDIA_DIR, ${MEDIA_DIR}, doesn't exist.`);
+  // It gets its name only when it is whole, so that a backup that failed can't be taken for one.
+  await mkdir(dirname(resolve(folder)), { recursive: true });
+  const unfinished = await mkdtemp(`${resolve(folder)}.unfinished-`);
+  try {
+    await postgresTool("pg_dump", DATABASE_URL, ["--format=custom", `--file=${join(unfinished, DUMP)}`]);
+    await cp(MEDIA_DIR, join(unfinished, MEDIA), { recursive: true });
+    await rename(unfinished, folder);
+  } finally {
+    await rm(unfinished, { recursive: true, force: true });
+  }
 }
 
 export async function restore(folder: string, env: Config["env"]): Promise<void> {

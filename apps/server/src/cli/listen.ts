@@ -9,8 +9,8 @@ export async function listen({ app, close }: Assembly, host: string, port: numbe
     return (app.server.address() as AddressInfo).port;
   } catch (error) {
     await close();
-    throw (error as { code?: string }).code === "EADDRINUSE"
-      ? new StartupError(`Port ${port} is in use. Choose another.`)
-      : error;
+    const { code, syscall, message } = error as NodeJS.ErrnoException;
+    if (code === "EADDRINUSE") throw new StartupError(`Port ${port} is in use. Choose another.`);
+    throw syscall ? new StartupError(`Can't listen on HOST ${host} and PORT ${port}: ${message}`) : error;
   }
 }

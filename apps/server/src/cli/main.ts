@@ -86,6 +86,9 @@ program
   .action((folder: string) => restore(folder, env).then(() => console.log(`Restored from ${folder}.`)));
 
 await program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof StartupError || error instanceof Refusal ? error.message : error);
+  // The system's own errors, such as a folder that can't be made, name their cause without a stack.
+  const isPlain =
+    error instanceof StartupError || error instanceof Refusal || (error instanceof Error && "syscall" in error);
+  console.error(isPlain ? error.message : error);
   process.exit(1);
 });

@@ -62,6 +62,8 @@ test("serve names every missing or weak setting", async () => {
     GATEWAY_SECRET: "secret",
     GATEWAY_URL: "nope",
     PORT: "x",
+    TRUST_PROXY: "true",
+    REQUESTS_PER_MINUTE: "0",
   };
   const { message } = await startProduction(env).catch((error) => error);
   const named = [...message.matchAll(/^ {2}(\w+)/gm)].map(([, name]) => name);
@@ -73,6 +75,8 @@ test("serve names every missing or weak setting", async () => {
     "GATEWAY_URL",
     "GATEWAY_SECRET",
     "PORT",
+    "TRUST_PROXY",
+    "REQUESTS_PER_MINUTE",
   ]);
 });
 
@@ -155,6 +159,7 @@ withPostgres("a backup restores the accounts, the money and the media", async ()
   await writeFile(join(env.MEDIA_DIR, "photo.webp"), "pixels");
 
   const backup = join(folder, "backup");
+  await expect(backUp(backup, { ...env, DATABASE_URL: `${env.DATABASE_URL}_gone` })).rejects.toThrow("pg_dump failed");
   await backUp(backup, env);
   await expect(restore(backup, env)).rejects.toThrow("not empty");
   const elsewhere = await settings({ TOKEN_SECRET: env.TOKEN_SECRET });

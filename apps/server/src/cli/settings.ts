@@ -28,12 +28,18 @@ const signingKey = given.refine((key) => {
   return z.base64().safeParse(base64).success && bytes.length >= 24 && isVaried(bytes);
 }, `must be at least 24 random bytes in base64. ${HOW_TO}`);
 
-const count = (max: number) =>
+const count = (min: number, max: number) =>
   z.coerce
     .number({ error: "is not a number." })
     .int("is not a whole number.")
-    .min(0, "is negative.")
+    .min(min, `is below ${min}.`)
     .max(max, `is above ${max}.`);
+
+const proxy = z.union([z.enum(["loopback", "linklocal", "uniquelocal"]), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxies = given.refine(
+  (list) => list.split(",").every((entry) => proxy.safeParse(entry.trim()).success),
+  "must list addresses or ranges, such as loopback,10.0.0.0/8.",
+);
 
 export const storageSettings = z.object({
   DATABASE_URL: given.regex(/^postgres(ql)?:\/\//, "must start with postgres://."),
@@ -52,10 +58,10 @@ const serverSettings = storageSettings.extend({
   GATEWAY_SECRET: signingKey,
   METRICS_TOKEN: secret.optional(),
   HOST: z.string().default("127.0.0.1"),
-  PORT: count(65_535).default(4000),
-  TRUST_PROXY: z.string().default("loopback"),
-  REQUESTS_PER_MINUTE: count(1e9).default(6000),
-  CODES_PER_HOUR: count(1e9).default(100),
+  PORT: count(0, 65_535).default(4000),
+  TRUST_PROXY: proxies.default("loopback"),
+  REQUESTS_PER_MINUTE: count(1, 1e9).default(6000),
+  CODES_PER_HOUR: count(1, 1e9).default(100),
   LOG_LEVEL: z
     .enum(["error", "warn", "info", "debug"], { error: "must be error, warn, info or debug." })
     .default("warn"),

@@ -27,7 +27,11 @@ export async function auditBooks(data: string, env: Config["env"]): Promise<Audi
   const embeddedKind = existsSync(join(data, "database")) ? "demo" : "empty";
   const kind = env.DATABASE_URL ? await kindAt(env.DATABASE_URL) : embeddedKind;
   if (kind !== "demo" && kind !== "production") {
-    throw new StartupError("There is nothing to audit. Set DATABASE_URL, or give a demo's folder with --data.");
+    throw new StartupError(
+      env.DATABASE_URL
+        ? "There is nothing to audit: DATABASE_URL holds no Nightlife data."
+        : "There is nothing to audit. Set DATABASE_URL, or give a demo's folder with --data.",
+    );
   }
   const { platform, close } = await (kind === "demo"
     ? startDemo({ port: 0, data, empty: true, idle: true, env })
