@@ -72,6 +72,14 @@ test("every page that the server draws passes the audit and logs no error", asyn
       expect.soft(await audit(page), path).toEqual([]);
       await screenshot(page, `page-${look.locale}-${index}`);
     }
+    await page.goto(paths.find((path) => path.includes("code_challenge")));
+    await page.locator("[name=phone]").fill(world.freshPhone());
+    await page.keyboard.press("Enter");
+    await page.locator("[name=code]").fill("1");
+    await page.keyboard.press("Enter");
+    await expect(page.getByRole("alert")).toBeVisible();
+    expect(await audit(page), "a wrong code").toEqual([]);
+    await screenshot(page, `page-${look.locale}-wrong-code`);
     expect(errors).toEqual([]);
     await context.close();
   }

@@ -9,7 +9,7 @@ main.stack{gap:16px}.shell main{padding:24px;max-width:1120px}
 .fields{display:grid;grid-template-columns:repeat(auto-fill,minmax(min(240px,100%),1fr));gap:12px}
 .field{display:flex;flex-direction:column;gap:4px}.field.wide{grid-column:1/-1}.field label{font-size:13px;font-weight:600}
 .field>input,.field>select,.field>textarea{width:100%;min-width:0}
-.field .tick{display:flex;align-items:center;gap:8px;min-height:44px;font-size:16px;font-weight:400}.tick input{min-height:0;width:20px;height:20px}
+.field .tick{display:flex;align-items:center;gap:8px;min-height:44px;font-size:16px;font-weight:400}.tick input{flex:none;min-height:0;width:20px;height:20px}
 [aria-invalid=true]{border-color:var(--danger)}.cause,.button.danger{color:var(--danger)}
 .button{min-height:44px;white-space:nowrap}form .button{align-self:flex-start}
 fieldset{margin:0;padding:0;border:0;min-width:0}.button:disabled{opacity:.5;cursor:default}
@@ -33,7 +33,7 @@ td{max-width:420px;overflow-wrap:break-word}.figure{text-align:right;font-varian
 .side{flex-flow:row wrap;align-items:center;padding:8px 16px;border-right:0;border-bottom:1px solid var(--line)}
 .side strong{flex:1;padding:0}.side form{margin:0}.side>a{padding:0 8px}.side .button{padding:8px}
 .sections{order:1;width:100%;display:grid;grid-template-columns:repeat(4,1fr)}.sections a{justify-content:center;padding:0 4px}
-.tabs{gap:4px}.tabs a{flex:auto;justify-content:center;padding:0 4px;font-size:13px}
+.tabs{gap:4px}.tabs a{flex:auto;justify-content:center;padding:0 1px;font-size:13px}
 .stacked thead{display:none}.stacked tr{display:block;padding:8px 0;border-bottom:1px solid var(--line)}
 .stacked td{display:grid;grid-template-columns:80px minmax(0,1fr);gap:0 8px;align-items:baseline;max-width:none;padding:2px 0;border:0;text-align:left}
 .stacked td::before{content:attr(data-title);font-size:13px;color:var(--ink-soft)}.stacked td:has(>div:empty){display:none}

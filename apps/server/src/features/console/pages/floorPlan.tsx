@@ -34,7 +34,7 @@ export function PlanPicture({ plan }: { plan: Layout }) {
       viewBox={`0 0 ${plan.width} ${Math.max(plan.height, EMPTY_PLAN.height)}`}
     >
       {placesOf(plan).length + plan.seats.length === 0 && (
-        <text x="50%" y="50%">
+        <text x="50%" y="50%" style={{ fontSize: 24 }}>
           {t("Nothing is placed yet", "尚未放置任何内容")}
         </text>
       )}

@@ -57,7 +57,7 @@ const statement = page("/money/statements/:id", "venue", async (visit) => {
   const { t } = visit;
   const { venue, night, entries, totals, takenFen, totalFen, differenceFen } = await statementOf(visit);
   return (
-    <Shell title={t(`Statement for ${night}`, `${night} 对账单`)} about={venue.name}>
+    <Shell title={t("Statement", "对账单")} about={`${night} · ${venue.name}`}>
       <Card title={t("Money taken, after refunds", "扣除退款后的实收")}>
         <p class="amount">{formatYuan(takenFen)}</p>
         <List
