@@ -1,4 +1,5 @@
 export { themedStyles } from "./themedStyles";
+export { useBackButton } from "./useBackButton";
 export { useColors } from "./useColors";
 export { useDates } from "./useDates";
 export { useDraft } from "./useDraft";
@@ -7,6 +8,7 @@ export { useLoaded } from "./useLoaded";
 export { useMe } from "./useMe";
 export { useOnConnected } from "./useOnConnected";
 export { useOnline } from "./useOnline";
+export { useOnTop } from "./useOnTop";
 export { usePagedRead } from "./usePagedRead";
 export { useRead } from "./useRead";
 export { useSchemaForm } from "./useSchemaForm";

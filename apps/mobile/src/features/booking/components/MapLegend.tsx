@@ -1,19 +1,21 @@
-import type { ReactNode } from "react";
+import Maximize from "lucide-react-native/icons/maximize";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Row, Text } from "../../../components/ui";
+import { IconButton, Row, Text } from "../../../components/ui";
 import { radius, sizes, space } from "../../../constants/tokens";
 import { themedStyles, useColors } from "../../../hooks";
 import { LOOKS, type PlaceKind } from "../services/marks";
 
 export const LEGEND_HEIGHT = sizes.control + space.sm;
+const ZOOM_STEP = 1.7;
 
-type MapLegendProps = {
-  kind: PlaceKind;
-  /** The zoom buttons, which would hide tables if they floated. */ children: ReactNode;
-};
+type MapLegendProps = { kind: PlaceKind; zoom: (by: number) => void; showAll: () => void };
 
-export function MapLegend({ kind, children }: MapLegendProps) {
+/** It also holds the zoom buttons, which would hide tables if they floated. */
+export const MapLegend = memo(function MapLegend({ kind, zoom, showAll }: MapLegendProps) {
   const { t } = useTranslation("booking");
   const styles = useStyles();
   const colors = useColors();
@@ -37,10 +39,12 @@ export function MapLegend({ kind, children }: MapLegendProps) {
           </Row>
         ))}
       </Row>
-      {children}
+      <IconButton icon={Minus} label={t("map.zoomOut")} onPress={() => zoom(1 / ZOOM_STEP)} />
+      <IconButton icon={Plus} label={t("map.zoomIn")} onPress={() => zoom(ZOOM_STEP)} />
+      <IconButton icon={Maximize} label={t("map.showAll")} onPress={showAll} />
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: {

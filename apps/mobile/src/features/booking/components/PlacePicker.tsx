@@ -1,24 +1,20 @@
 import { phrase, refusals, type EventDetail, type VenueMap } from "@nightlife/contract";
-import List from "lucide-react-native/icons/list";
-import MapIcon from "lucide-react-native/icons/map";
-import { useEffect, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Platform } from "react-native";
+import { useMemo, useState } from "react";
 import { Banner } from "../../../components/feedback";
-import { Column, IconButton, PageFrame, Row, Segments } from "../../../components/ui";
+import { PageFrame } from "../../../components/ui";
 import { useLanguage } from "../../../hooks";
 import { serverNow } from "../../../services";
+import { useChoices } from "../hooks/useChoices";
 import { useSeatHolds } from "../hooks/useSeatHolds";
-import { ANY_TABLE, fits, marksOf, type Mark, type PlaceKind, type TableFilter } from "../services/marks";
+import { ANY_TABLE, fits, marksOf, type Mark, type PlaceKind } from "../services/marks";
 import { planOf } from "../services/plan";
 import { LoadedPlan } from "./LoadedPlan";
+import { PickerControls } from "./PickerControls";
 import { SeatList } from "./SeatList";
 import { SeatsBar } from "./SeatsBar";
-import { TableFilters } from "./TableFilters";
 import { TableList } from "./TableList";
 import { TableSheet } from "./TableSheet";
 import { TablesBar } from "./TablesBar";
-import { TierChips } from "./TierChips";
 
 /** Tables are sold until the doors open, and seats until the end. */
 function whyClosed({ status, startsAt, endsAt }: EventDetail, kind: PlaceKind) {
@@ -36,23 +32,15 @@ type PlacePickerProps = {
 };
 
 export function PlacePicker({ event, map, outingId, pick = "tables", onRefresh }: PlacePickerProps) {
-  const { t } = useTranslation("booking");
   const language = useLanguage();
   // An outing came here for its table.
   const both = map.tables.length > 0 && map.seats.length > 0 && !outingId;
-  const [chosenKind, setKind] = useState(pick);
-  const kind = both ? chosenKind : map.tables.length > 0 ? "tables" : "seats";
-  const [asList, setAsList] = useState(false);
-  const [filter, setFilter] = useState<TableFilter>({ ...ANY_TABLE, ...map.wish });
-  const [tierId, setTierId] = useState<string | null>(null);
+  const firstKind = both ? pick : map.tables.length > 0 ? "tables" : "seats";
+  const [choices, choose] = useChoices(firstKind, { ...ANY_TABLE, ...map.wish });
+  const { kind, asList, filter, tierId } = choices;
   const [tableId, setTableId] = useState<string>();
   const { toggle, pendingSeatIds } = useSeatHolds(event.id);
   const plan = useMemo(() => planOf(map.layoutJson), [map.layoutJson]);
-
-  useEffect(() => {
-    // A browser can't tell, and always answers yes.
-    if (Platform.OS !== "web") void AccessibilityInfo.isScreenReaderEnabled().then((on) => on && setAsList(true));
-  }, []);
 
   const closed = whyClosed(event, kind);
   const table = map.tables.find(({ id }) => id === tableId);
@@ -60,45 +48,18 @@ export function PlacePicker({ event, map, outingId, pick = "tables", onRefresh }
   const onPick = ({ id }: Mark) => {
     const seat = map.seats.find((candidate) => candidate.id === id);
     if (seat && kind === "seats") return void toggle(seat);
-    setKind(seat ? "seats" : "tables");
+    if (both) choose({ kind: seat ? "seats" : "tables" });
     if (!seat) setTableId(id);
   };
 
-  const header = (
-    <>
-      {both && (
-        <Segments
-          value={kind}
-          onChange={setKind}
-          options={[
-            { value: "tables", label: t("tables") },
-            { value: "seats", label: t("seats.title") },
-          ]}
-        />
-      )}
-      <Row gap="lg">
-        <Column grow>
-          {kind === "tables" ? (
-            <TableFilters filter={filter} onChange={setFilter} />
-          ) : (
-            <TierChips tiers={event.tiers} tierId={tierId} onChange={setTierId} />
-          )}
-        </Column>
-        <IconButton
-          variant="tinted"
-          icon={asList ? MapIcon : List}
-          label={t(asList ? "map.asMap" : "map.asList")}
-          onPress={() => setAsList(!asList)}
-        />
-      </Row>
-    </>
-  );
-
+  const header = <PickerControls choices={choices} choose={choose} both={both} tiers={event.tiers} />;
   const holding = map.tables.find(({ state, bookingId }) => state === "held" && bookingId);
   const bar = () => {
     if (closed && !holding) return <Banner message={phrase(closed, language)} />;
     if (kind === "tables") return <TablesBar eventId={event.id} map={map} filter={filter} />;
-    return <SeatsBar seats={map.seats} tiers={event.tiers} settling={pendingSeatIds.length > 0} />;
+    return (
+      <SeatsBar mine={map.seats.filter(({ mine }) => mine)} tiers={event.tiers} settling={pendingSeatIds.length > 0} />
+    );
   };
 
   const places = () => {

@@ -1,13 +1,13 @@
-import { useIsFocused } from "@react-navigation/native";
 import { Canvas, Group, Picture } from "@shopify/react-native-skia";
 import { memo, useMemo } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { useDerivedValue, type SharedValue } from "react-native-reanimated";
 import type { Palette } from "../../../constants/tokens";
-import { useColors } from "../../../hooks";
+import { useColors, useOnTop } from "../../../hooks";
 import type { Camera } from "../services/camera";
 import { sameBatch, type Mark } from "../services/marks";
-import { paintFloor, paintMarks } from "../services/paintPlan";
+import { paintFloor } from "../services/paintFloor";
+import { paintMarks } from "../services/paintMarks";
 import type { Plan } from "../services/plan";
 
 type BatchProps = { marks: Mark[]; colors: Palette };
@@ -23,7 +23,7 @@ type PlanDrawingProps = { plan: Plan; batches: Mark[][]; camera: SharedValue<Cam
 
 export function PlanDrawing({ plan, batches, camera }: PlanDrawingProps) {
   const colors = useColors();
-  const focused = useIsFocused();
+  const focused = useOnTop();
   const floor = useMemo(() => paintFloor(plan, colors), [plan, colors]);
   const transform = useDerivedValue(() => {
     const { x, y, scale } = camera.get();

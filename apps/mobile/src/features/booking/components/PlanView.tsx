@@ -27,7 +27,6 @@ const useStyles = themedStyles((colors) => ({
   well: {
     backgroundColor: colors.fill,
     flex: 1,
-
     marginTop: space.xs,
     overflow: "hidden",
   },

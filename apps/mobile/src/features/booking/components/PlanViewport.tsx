@@ -1,12 +1,8 @@
-import Maximize from "lucide-react-native/icons/maximize";
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { IconButton } from "../../../components/ui";
 import { sizes, space } from "../../../constants/tokens";
 import { useCamera } from "../hooks/useCamera";
 import { useBrowserInput } from "../hooks/useBrowserInput";
@@ -18,7 +14,6 @@ import { MapLegend } from "./MapLegend";
 import { MarkLabels } from "./MarkLabels";
 import { PlanDrawing } from "./PlanDrawing";
 
-const ZOOM_STEP = 1.7;
 /** Above this, only my own seats are named: a view for each would make panning stutter. */
 const MOST_NAMED_SEATS = 400;
 
@@ -65,11 +60,7 @@ export function PlanViewport({ plan, marks, kind, onPick, view }: PlanProps & { 
           </Animated.View>
         </View>
       </GestureDetector>
-      <MapLegend kind={kind}>
-        <IconButton icon={Minus} label={t("map.zoomOut")} onPress={() => zoom(1 / ZOOM_STEP)} />
-        <IconButton icon={Plus} label={t("map.zoomIn")} onPress={() => zoom(ZOOM_STEP)} />
-        <IconButton icon={Maximize} label={t("map.showAll")} onPress={showAll} />
-      </MapLegend>
+      <MapLegend kind={kind} zoom={zoom} showAll={showAll} />
     </>
   );
 }

@@ -1,16 +1,21 @@
 import { formatYuan, limits, sumFen, type Seat, type TicketTier } from "@nightlife/contract";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { shallow } from "zustand/shallow";
 import { Button, Column, Row, Text } from "../../../components/ui";
 import { sizes } from "../../../constants/tokens";
 import { go } from "../../../navigation";
 import { HoldRing } from "../../checkout/components/HoldRing";
 import { firstLapse } from "../services/placeChanges";
 
-type SeatsBarProps = { seats: Seat[]; tiers: TicketTier[]; settling: boolean };
+type SeatsBarProps = { mine: Seat[]; tiers: TicketTier[]; settling: boolean };
 
-export function SeatsBar({ seats, tiers, settling }: SeatsBarProps) {
+// Other people's seats change all the time.
+const unchanged = (before: SeatsBarProps, after: SeatsBarProps) =>
+  shallow(before.mine, after.mine) && before.tiers === after.tiers && before.settling === after.settling;
+
+export const SeatsBar = memo(function SeatsBar({ mine, tiers, settling }: SeatsBarProps) {
   const { t } = useTranslation("booking");
-  const mine = seats.filter((seat) => seat.mine);
   const count = mine.length;
   const totalFen = sumFen(mine.map(({ tierId }) => tiers.find(({ id }) => id === tierId)?.priceFen ?? 0));
   // The bar keeps its height when the first seat is held, so that the plan doesn't move under the next tap.
@@ -35,4 +40,4 @@ export function SeatsBar({ seats, tiers, settling }: SeatsBarProps) {
       />
     </>
   );
-}
+}, unchanged);

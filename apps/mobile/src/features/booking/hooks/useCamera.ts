@@ -37,17 +37,18 @@ export function useCamera({ width, height }: Size, opening: Box, view: Size) {
     [camera, moved, plan, view],
   );
 
-  const glideTo = (next: Camera) => camera.set(withTiming(next, { duration: MOTION_MS }));
-  const zoomed = (by: number, x: number, y: number) => {
-    moved.set(true);
-    return zoomedAt(camera.get(), by, x, y, plan, view);
-  };
+  const controls = useMemo(() => {
+    const glideTo = (next: Camera) => camera.set(withTiming(next, { duration: MOTION_MS }));
+    const zoomed = (by: number, x: number, y: number) => {
+      moved.set(true);
+      return zoomedAt(camera.get(), by, x, y, plan, view);
+    };
+    return {
+      zoom: (by: number, x = view.width / 2, y = view.height / 2) => glideTo(zoomed(by, x, y)),
+      zoomAtOnce: (by: number, x: number, y: number) => camera.set(zoomed(by, x, y)),
+      showAll: () => glideTo(zoomed(0, 0, 0)),
+    };
+  }, [camera, moved, plan, view]);
 
-  return {
-    camera,
-    panAndPinch,
-    zoom: (by: number, x = view.width / 2, y = view.height / 2) => glideTo(zoomed(by, x, y)),
-    zoomAtOnce: (by: number, x: number, y: number) => camera.set(zoomed(by, x, y)),
-    showAll: () => glideTo(zoomed(0, 0, 0)),
-  };
+  return { camera, panAndPinch, ...controls };
 }
