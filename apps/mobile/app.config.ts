@@ -37,6 +37,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     versionCode: BUILD_NUMBER,
+    // Without Firebase's file, Android gives the app no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",

@@ -1,10 +1,12 @@
 import { api } from "@nightlife/contract";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { addEventListener } from "expo-linking";
+import { addEventListener, getInitialURL } from "expo-linking";
+import { ScreenStackHeaderRightView } from "react-native-screens";
 import { SERVER_URL } from "./constants/environment";
 import { go, navigationRoot } from "./navigation/go";
 import { pathOfState } from "./navigation/links";
 import { NightlifeApp } from "./NightlifeApp";
+import { acceptGrant, call, signOut } from "./services";
 import { answer, refuse, testUser } from "./testing";
 
 // The shell is under test, so every page is an empty one and nothing runs beside it.
@@ -18,7 +20,7 @@ jest.mock("./navigation/registry", () => ({
   useMessagesBadge: () => 0,
 }));
 
-const openLink = (url) => act(() => addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+const openLink = (url) => act(() => addEventListener.mock.lastCall[1]({ url }));
 const expectPath = (path) =>
   waitFor(() => expect(navigationRoot.isReady() && pathOfState(navigationRoot.getRootState())).toBe(path));
 
@@ -56,4 +58,23 @@ test("an invite link survives sign-in and profile setup, and every linked page h
 
   act(() => go.to("Me"));
   await expectPath("/me");
+  expect(screen.UNSAFE_queryAllByType(ScreenStackHeaderRightView)).toHaveLength(0);
+});
+
+test("a link that starts the app anew outlasts a sign-in that has run out, but not signing out", async () => {
+  const signIn = () => act(() => acceptGrant({ accessToken: "a", refreshToken: "r", user: testUser() }));
+  await signIn();
+  getInitialURL.mockResolvedValueOnce(`${SERVER_URL}/i/SECOND`);
+  render(<NightlifeApp />);
+  await expectPath("/i/SECOND");
+
+  for (const route of [api.getMe, api.refreshTokens]) answer(route, refuse("unauthenticated"));
+  await act(() => call(api.getMe).catch(() => {}));
+  await screen.findByLabelText("Phone number");
+  await signIn();
+  await expectPath("/i/SECOND");
+
+  await act(signOut);
+  await signIn();
+  await expectPath("/");
 });

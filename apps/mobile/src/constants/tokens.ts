@@ -66,6 +66,7 @@ export const sizes = {
   line: 1,
   touch: 44,
   control: 48,
+  tabBar: 56,
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,

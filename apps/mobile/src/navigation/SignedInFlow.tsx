@@ -10,13 +10,12 @@ import { useEffect, useMemo, useState } from "react";
 import { SERVER_URL } from "../constants/environment";
 import { palettes } from "../constants/tokens";
 import { useColors } from "../hooks/useColors";
-import { useSession } from "../services/api/session";
 import { holdSocketOpen } from "../services/realtime/socket";
 import { isShowing, navigationRoot } from "./go";
 import { homeTabOf, pathOfState, stateOfPath } from "./links";
 import { preloadPages } from "./PageHost";
 import { tabNameOf } from "./params";
-import { forgetLink, pendingLink } from "./pendingLink";
+import { pendingLink } from "./pendingLink";
 import { companions } from "./registry";
 import { TabShell } from "./TabShell";
 
@@ -75,10 +74,7 @@ export function SignedInFlow() {
   useEffect(() => holdSocketOpen(), []);
   useEffect(() => {
     const preload = setTimeout(preloadPages, PRELOAD_DELAY_MS);
-    return () => {
-      clearTimeout(preload);
-      if (!useSession.getState().user) forgetLink();
-    };
+    return () => clearTimeout(preload);
   }, []);
 
   return (

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { ProfileSetupPage } from "../features/account/screens/ProfileSetupPage";
 import { SignInPage } from "../features/account/screens/SignInPage";
 import { useSession } from "../services/api/session";
+import { forgetLink } from "./pendingLink";
 import { SignedInFlow } from "./SignedInFlow";
 import { useAppStatus } from "./useAppStatus";
 
@@ -10,9 +11,14 @@ import { useAppStatus } from "./useAppStatus";
 export function StatusSwitch() {
   const status = useAppStatus();
   const userId = useSession(({ user }) => user?.id);
+  const leftByChoice = useSession((session) => session.leftByChoice);
   useEffect(() => {
     if (status !== "starting") hideSplash();
   }, [status]);
+  // Someone whose sign-in has run out returns to the link that brought them, such as an invite.
+  useEffect(() => {
+    if (leftByChoice) forgetLink();
+  }, [leftByChoice]);
 
   switch (status) {
     case "starting":

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shortCount } from "../components/ui/CountPill";
 import { Icon } from "../components/ui/Icon";
-import { sizes, space } from "../constants/tokens";
+import { sizes } from "../constants/tokens";
 import { useColors } from "../hooks/useColors";
 import { tabNameOf } from "./params";
 import { useMessagesBadge } from "./registry";
@@ -49,7 +49,7 @@ export function TabShell() {
             ),
             tabBarStyle:
               (getFocusedRouteNameFromRoute(route) ?? page) === page
-                ? { height: sizes.control + space.sm + bottom }
+                ? { height: sizes.tabBar + bottom }
                 : { display: "none" },
           })}
         >

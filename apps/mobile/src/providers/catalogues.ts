@@ -18,7 +18,7 @@ import { outingsWords } from "../features/outings/words";
 import { profileWords } from "../features/profile/words";
 import { pushWords } from "../features/push/words";
 import { ticketsWords } from "../features/tickets/words";
-import { currentLanguage, i18n, useLanguageChoice } from "../services/i18n/language";
+import { applyLanguage, currentLanguage, i18n, useLanguageChoice } from "../services/i18n/language";
 
 const catalogues = {
   common: commonWords,
@@ -63,5 +63,5 @@ export function startTranslations() {
     // React shows text as text.
     interpolation: { escapeValue: false },
   });
-  useLanguageChoice.subscribe(() => void i18n.changeLanguage(currentLanguage()));
+  useLanguageChoice.subscribe(applyLanguage);
 }

@@ -33,7 +33,7 @@ jest.mock("expo-secure-store", () => {
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   createURL: (path) => `nightlife://${path.replace(/^\//, "")}`,
-  getInitialURL: async () => null,
+  getInitialURL: jest.fn(async () => null),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 jest.mock("socket.io-client", () => ({

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { isValidElement, useRef, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { space, type SpaceName } from "../../constants/tokens";
 import { isGone } from "../../services/api/cache";
 import { LoadFailure } from "./LoadFailure";
@@ -79,6 +79,8 @@ export function ListFrame<Item>({
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onPull={onRefresh ?? refetch} />}
+      // A browser would also count a list that jumps to its top as a drag.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

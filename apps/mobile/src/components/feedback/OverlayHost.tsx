@@ -5,20 +5,22 @@ import { ToastBar } from "./ToastBar";
 
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
+type OverlayHostProps = { inSheet?: boolean };
+
 /** Draws the toast and the dialog. A sheet covers the app's own host, so it brings one, and the newest draws. */
-export function OverlayHost() {
+export function OverlayHost({ inSheet }: OverlayHostProps) {
   const id = useId();
   const isNewest = useHosts(({ ids }) => ids.at(-1) === id);
   useEffect(() => {
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    useHosts.setState(({ ids }) => ({ ids: inSheet ? [...ids, id] : [id, ...ids] }));
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
+  }, [id, inSheet]);
 
   return (
     isNewest && (
       <>
         <ToastBar />
-        <ConfirmDialog />
+        <ConfirmDialog inSheet={inSheet} />
       </>
     )
   );

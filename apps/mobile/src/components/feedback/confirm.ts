@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native";
 import { create } from "zustand";
 import { onSignOut } from "../../services/storage/userStorage";
 
@@ -11,6 +12,7 @@ onSignOut(dismiss);
 /** Asks in a dialog, and resolves to whether the user agreed. */
 export function confirm(question: Question): Promise<boolean> {
   dismiss();
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       useQuestion.setState({ asked: undefined });

@@ -1,12 +1,11 @@
-import { NavigationContext } from "@react-navigation/native";
 import { CameraView, useCameraPermissions } from "expo-camera";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
-import { useContext, useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState, Linking, Platform, StyleSheet, View } from "react-native";
 import { radius, sizes, space } from "../../constants/tokens";
-import { themedStyles } from "../../hooks";
+import { themedStyles, useOnTop } from "../../hooks";
 import { Placard } from "../feedback";
 import { Card } from "../ui";
 import { prepareDecoder } from "./prepareDecoder";
@@ -15,18 +14,6 @@ import { prepareDecoder } from "./prepareDecoder";
 const REPEAT_MS = 2500;
 
 export type ViewfinderProps = { onCode: (code: string) => void; paused?: boolean };
-
-/** Pages stay mounted under the top one, and the camera must not run there. */
-function useOnTop() {
-  const navigation = useContext(NavigationContext);
-  return useSyncExternalStore(
-    (changed) => {
-      const stops = [navigation?.addListener("focus", changed), navigation?.addListener("blur", changed)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    () => navigation?.isFocused() ?? true,
-  );
-}
 
 export function Viewfinder({ onCode, paused }: ViewfinderProps) {
   const { t } = useTranslation("common");

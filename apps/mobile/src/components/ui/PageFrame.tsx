@@ -35,6 +35,7 @@ export function PageFrame({
   const insets = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
   const bottom = edges.bottom ? insets.bottom : 0;
+  const coverable = insets.bottom + (edges.bottom ? 0 : sizes.tabBar);
 
   const bar = !!actions && (
     <View
@@ -64,10 +65,10 @@ export function PageFrame({
           >
             {children}
           </FieldScroller>
-          {bar && <OnKeyboard inset={bottom}>{bar}</OnKeyboard>}
+          {bar && <OnKeyboard inset={coverable}>{bar}</OnKeyboard>}
         </>
       ) : (
-        <AboveKeyboard inset={bottom} style={styles.fill}>
+        <AboveKeyboard inset={coverable} style={styles.fill}>
           <View style={[styles.column, styles.fill, !bar && { paddingBottom: bottom }]}>{children}</View>
           {bar}
         </AboveKeyboard>

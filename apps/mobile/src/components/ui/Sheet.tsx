@@ -1,13 +1,14 @@
 import X from "lucide-react-native/icons/x";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MOTION_MS, radius, sizes, space } from "../../constants/tokens";
 import { themedStyles } from "../../hooks/themedStyles";
+import { useOnTop } from "../../hooks/useOnTop";
 import { OverlayHost } from "../feedback/OverlayHost";
 import { IconButton } from "./IconButton";
-import { AboveKeyboard } from "./keyboard";
+import { AboveKeyboard, ShrinkingScroller } from "./keyboard";
 import { Text } from "./Text";
 
 type SheetProps = {
@@ -20,7 +21,9 @@ type SheetProps = {
 };
 
 export function Sheet({ visible, ...props }: SheetProps) {
-  return visible ? <OpenSheet {...props} /> : null;
+  // A link or a notification can open another page, which the sheet would go on covering.
+  const onTop = useOnTop();
+  return visible && onTop ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({ title, onClose, children, actions }: Omit<SheetProps, "visible">) {
@@ -45,13 +48,13 @@ function OpenSheet({ title, onClose, children, actions }: Omit<SheetProps, "visi
             </Text>
             <IconButton icon={X} label={t("close")} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ShrinkingScroller keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ShrinkingScroller>
           {!!actions && <View style={styles.actions}>{actions}</View>}
         </Animated.View>
       </AboveKeyboard>
-      <OverlayHost />
+      <OverlayHost inSheet />
     </Modal>
   );
 }

@@ -1,13 +1,11 @@
 import type { Route, RouteAnswer, RouteInput } from "@nightlife/contract";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, type InfiniteData } from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 import { CACHE_LIFE_MS } from "../../constants/timing";
 import { onSignOut } from "../storage/userStorage";
+import { cachePersister } from "./cachePersister";
 import { CallError } from "./CallError";
-import { serializeCache } from "./serializeCache";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -31,12 +29,7 @@ export const cachePersistence: Omit<PersistQueryClientOptions, "queryClient"> = 
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) => !meta?.inMemoryOnly && state.data !== undefined && !isGone(state.error),
   },
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: "answers",
-    throttleTime: 500,
-    serialize: serializeCache,
-  }),
+  persister: cachePersister,
 };
 
 /** The server no longer lets this user see it, so a cached copy must not be shown either. */

@@ -1,9 +1,10 @@
-import { create } from "zustand";
+import { createDeviceStore } from "../storage/createUserStore";
 
 // An answer's trip makes every reading a little late; ignoring that keeps countdowns steady.
 const TOLERANCE_MS = 1_000;
 
-export const useClockSkew = create(() => ({ skewMs: 0 }));
+/** Kept on the phone, for a start with no signal. */
+export const useClockSkew = createDeviceStore("clockSkew", { skewMs: 0 });
 
 export function noteServerTime(iso: string) {
   const skewMs = Date.parse(iso) - Date.now();

@@ -62,5 +62,5 @@ test("a cold start with no network is still signed in", async () => {
   answer(api.refreshTokens, NO_CONNECTION);
   useSession.setState({ restored: false, user: null });
   await restoreSession();
-  expect(useSession.getState()).toEqual({ restored: true, user });
+  expect(useSession.getState()).toEqual({ restored: true, user, leftByChoice: false });
 });

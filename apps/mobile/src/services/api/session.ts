@@ -10,7 +10,13 @@ const USER_KEY = "user";
 // Signing out while offline leaves a browser's cookie alive. This keeps it from signing back in.
 const SIGNED_OUT_KEY = `${DEVICE_KEY_PREFIX}signedOut`;
 
-export const useSession = create<{ restored: boolean; user: User | null }>(() => ({ restored: false, user: null }));
+type Session = {
+  restored: boolean;
+  user: User | null;
+  /** Signed out by its user, not by the server. */ leftByChoice: boolean;
+};
+
+export const useSession = create<Session>(() => ({ restored: false, user: null, leftByChoice: false }));
 
 let tokens: Tokens = {};
 let refreshing: Promise<string> | undefined;
@@ -29,7 +35,7 @@ export async function acceptGrant({ accessToken, refreshToken, user }: TokenGran
   const previous = useSession.getState().user;
   if (previous && previous.id !== user.id) await endSession();
   tokens = { accessToken, refreshToken: refreshToken ?? undefined };
-  useSession.setState({ user });
+  useSession.setState({ user, leftByChoice: false });
   await Promise.all([
     tokenVault.write(tokens),
     AsyncStorage.setItem(USER_KEY, JSON.stringify(user)),
@@ -37,10 +43,10 @@ export async function acceptGrant({ accessToken, refreshToken, user }: TokenGran
   ]);
 }
 
-async function endSession() {
+async function endSession(leftByChoice = false) {
   signOuts += 1;
   tokens = {};
-  useSession.setState({ user: null });
+  useSession.setState({ user: null, leftByChoice });
   await Promise.all([tokenVault.write(tokens), forgetUserData()]);
 }
 
@@ -81,5 +87,5 @@ export async function restoreSession() {
 /** Works offline too: the server is told if it can be. */
 export async function signOut() {
   transport.post(api.signOut.path, refreshBody()).catch(() => {});
-  await Promise.all([endSession(), AsyncStorage.setItem(SIGNED_OUT_KEY, "true")]);
+  await Promise.all([endSession(true), AsyncStorage.setItem(SIGNED_OUT_KEY, "true")]);
 }

@@ -1,5 +1,6 @@
 import { nightOf, type Language } from "@nightlife/contract";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import { format as formatHere } from "date-fns/format";
 import { enUS } from "date-fns/locale/en-US";
 import { zhCN } from "date-fns/locale/zh-CN";
 import { serverNow } from "../api/serverClock";
@@ -8,14 +9,16 @@ import { i18n } from "./language";
 type Moment = string | number | Date;
 
 const MINUTE_MS = 60_000;
-const phoneZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Pass the venue's zone for anything that happens at a venue. Without one, the phone's is used. */
 export function dateFormats(language: Language) {
   const t = i18n.getFixedT(language, "common", "dates");
   const locale = language === "zh" ? zhCN : enUS;
-  const format = (moment: Moment, pattern: string, zone = phoneZone()) =>
-    formatInTimeZone(new Date(moment), zone, pattern, { locale });
+  // The phone's zone goes unnamed: Hermes on iOS reports names, such as US/Pacific, that it then refuses.
+  const format = (moment: Moment, pattern: string, zone?: string) =>
+    zone
+      ? formatInTimeZone(new Date(moment), zone, pattern, { locale })
+      : formatHere(new Date(moment), pattern, { locale });
 
   const time = (moment: Moment, zone?: string) => format(moment, "HH:mm", zone);
   const day = (moment: Moment, zone?: string) => format(moment, t("day"), zone);

@@ -1,20 +1,12 @@
 import { languageOf, type Language } from "@nightlife/contract";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
-import { DEVICE_KEY_PREFIX } from "../storage/userStorage";
+import { createDeviceStore } from "../storage/createUserStore";
 
 export const i18n = createInstance();
 
 /** The language chosen in the app, or null to follow the phone. */
-export const useLanguageChoice = create<{ choice: Language | null }>()(
-  persist((): { choice: Language | null } => ({ choice: null }), {
-    name: `${DEVICE_KEY_PREFIX}language`,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const useLanguageChoice = createDeviceStore<{ choice: Language | null }>("language", { choice: null });
 
 export function chooseLanguage(choice: Language | null) {
   useLanguageChoice.setState({ choice });
@@ -22,4 +14,8 @@ export function chooseLanguage(choice: Language | null) {
 
 export function currentLanguage(): Language {
   return useLanguageChoice.getState().choice ?? languageOf(getLocales()[0]?.languageTag);
+}
+
+export function applyLanguage() {
+  if (i18n.language !== currentLanguage()) void i18n.changeLanguage(currentLanguage());
 }

@@ -6,6 +6,7 @@ import { refreshEverything } from "../api/cache";
 import { CallError } from "../api/CallError";
 import { probeServer, useConnectivity } from "../api/connectivity";
 import { accessToken } from "../api/session";
+import { onReturn } from "../device/foreground";
 import { currentLanguage } from "../i18n/language";
 
 let sentToken: string | undefined;
@@ -64,13 +65,17 @@ export function holdSocketOpen() {
   };
 
   socket.on("connect", onConnect).on("connect_error", onRefused).on("disconnect", onDisconnect).connect();
+  const reconnect = () => void socket.disconnect().connect();
   // Being back online cuts the backoff short.
   const unsubscribe = useConnectivity.subscribe(({ online }) => {
-    if (online && !socket.connected) socket.disconnect().connect();
+    if (online && !socket.connected) reconnect();
   });
+  // A suspended app's connection dies unnoticed, and would pass for a live one until its next ping is overdue.
+  const stopWatching = onReturn(reconnect);
 
   return () => {
     unsubscribe();
+    stopWatching();
     clearTimeout(retry);
     socket.off("connect", onConnect).off("connect_error", onRefused).off("disconnect", onDisconnect).disconnect();
   };
