@@ -20,6 +20,22 @@ const SERVER_LAYERS = [
   ],
 ].flat();
 
+// The same holds for the app's features, which reach a later one only by opening its page.
+const APP_LAYERS = [
+  ["account", "media", "moderation", "push", "demo", "events", "checkout", "booking", "outings", "discovery"],
+  ["bills", "floor", "tickets", "chat", "feed", "membership", "profile"],
+].flat();
+
+const NOT_ON_HERMES = [
+  ...["Segmenter", "PluralRules", "RelativeTimeFormat", "ListFormat", "DisplayNames", "Locale"].map((property) => ({
+    object: "Intl",
+    property,
+  })),
+  { object: "AbortSignal" },
+  { property: "toSorted" },
+  { property: "groupBy" },
+].map((use) => ({ ...use, message: "A phone's JavaScript engine may not have this." }));
+
 const forbidImports = (files, regex, message) => ({
   files,
   ignores: ["**/*.test.*"],
@@ -65,9 +81,31 @@ export default defineConfig(
       "Imports between features point one way. Send a signal instead.",
     ),
   ),
+  {
+    files: ["apps/mobile/src/**", "packages/contract/src/**"],
+    ignores: ["**/*.test.*", "**/*.web.*"],
+    rules: { "no-restricted-properties": ["error", ...NOT_ON_HERMES] },
+  },
   forbidImports(
-    ["apps/mobile/src/{components,services,constants}/**"],
-    "/features/",
-    "Shared parts and infrastructure know nothing of features.",
+    ["apps/mobile/src/{services,constants}/**"],
+    "^(\\.\\./)+(features|providers|navigation|components|hooks)(/|$)",
+    "Infrastructure knows nothing of the screens.",
+  ),
+  forbidImports(
+    ["apps/mobile/src/{components,hooks}/**"],
+    "^(\\.\\./)+(features|providers|navigation)(/|$)",
+    "Shared parts know nothing of features or pages.",
+  ),
+  forbidImports(
+    ["apps/mobile/src/navigation/{index,go,params,links,defineFeature,PageHeader,headerActions}.*"],
+    "/features/|^\\./(registry|PageHost|TabShell|TabStack|SignedInFlow|StatusSwitch)",
+    "Features import this file, so it can't import them.",
+  ),
+  APP_LAYERS.slice(0, -1).map((layer, index) =>
+    forbidImports(
+      [`apps/mobile/src/features/${layer}/**`],
+      `^(\\.\\./)+(${APP_LAYERS.slice(index + 1).join("|")})/`,
+      "Imports between features point one way. Open its page, or move the shared part down.",
+    ),
   ),
 );

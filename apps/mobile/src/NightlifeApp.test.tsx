@@ -1,6 +1,7 @@
 import { api } from "@nightlife/contract";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { addEventListener, getInitialURL } from "expo-linking";
+import { BackHandler, Platform } from "react-native";
 import { ScreenStackHeaderRightView } from "react-native-screens";
 import { SERVER_URL } from "./constants/environment";
 import { go, navigationRoot } from "./navigation/go";
@@ -33,7 +34,13 @@ test("an invite link survives sign-in and profile setup, and every linked page h
 
   fireEvent.changeText(await screen.findByLabelText("Phone number"), "13900000001");
   openLink(`${SERVER_URL}/i/CODE`);
+  const onBackButton = jest.spyOn(BackHandler, "addEventListener");
   fireEvent.press(screen.getByText("Get a code"));
+  if (Platform.OS === "android") {
+    await screen.findAllByLabelText("Sign-in code");
+    act(() => expect(onBackButton.mock.lastCall[1]()).toBe(true));
+    fireEvent.press(screen.getByText("Get a code"));
+  }
   fireEvent.changeText((await screen.findAllByLabelText("Sign-in code"))[0], "１２３ ４５６");
   fireEvent.changeText(await screen.findByLabelText("Nickname"), "Test Guest");
   fireEvent.press(screen.getByRole("checkbox"));

@@ -3,7 +3,6 @@ import { defineFeature } from "../../navigation/defineFeature";
 export const eventsFeature = defineFeature({
   pages: {
     Events: { title: "common:tabs.events", load: async () => (await import("./screens/EventsPage")).EventsPage },
-    Event: { title: "events:title", load: async () => (await import("./screens/EventPage")).EventPage },
     WantToGo: {
       title: "events:wantToGo.title",
       load: async () => (await import("./screens/WantToGoPage")).WantToGoPage,

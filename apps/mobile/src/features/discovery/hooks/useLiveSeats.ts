@@ -2,7 +2,7 @@ import type { OutingSummary, ServerEventPayload } from "@nightlife/contract";
 import { useEffect, useMemo, useState } from "react";
 import { useSocketEvent } from "../../../hooks";
 import { socket } from "../../../services";
-import { sendSeatWatch, wantSeatsOf } from "../services/seatWatch.service";
+import { sendSeatWatch, wantSeatsOf } from "../../outings/services/seatWatch.service";
 
 /** News of an outing, and the copy that it corrects. A copy read later needs no correcting. */
 type Corrections = Record<string, { copy: OutingSummary; news: ServerEventPayload<"outing:seats"> }>;

@@ -1,7 +1,7 @@
 import { api } from "@nightlife/contract";
 import { useEffect } from "react";
 import { useOnConnected, useRead, useServerNow, useSocketEvent } from "../../../hooks";
-import { sendSeatWatch, wantSeatsOf } from "../../discovery/services/seatWatch.service";
+import { sendSeatWatch, wantSeatsOf } from "../services/seatWatch.service";
 import { outingInput } from "../services/outings.service";
 
 /** An outing and the server's time. It is read again when a deadline passes, and for a visitor when seats go. */

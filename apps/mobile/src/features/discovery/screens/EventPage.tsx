@@ -6,13 +6,13 @@ import { useRead, useServerNow } from "../../../hooks";
 import type { PageProps } from "../../../navigation";
 import { refresh } from "../../../services";
 import { prefetchMap } from "../../booking/services/prefetchMap";
-import { PublicOutings } from "../../discovery/components/PublicOutings";
-import { ClosedBanner } from "../components/ClosedBanner";
-import { EventActions } from "../components/EventActions";
-import { EventIntro } from "../components/EventIntro";
-import { LineUp } from "../components/LineUp";
-import { PriceList } from "../components/PriceList";
-import { sellsTickets, stageOfEvent } from "../services/events.service";
+import { PublicOutings } from "../components/PublicOutings";
+import { ClosedBanner } from "../../events/components/ClosedBanner";
+import { EventActions } from "../../events/components/EventActions";
+import { EventIntro } from "../../events/components/EventIntro";
+import { LineUp } from "../../events/components/LineUp";
+import { PriceList } from "../../events/components/PriceList";
+import { sellsTickets, stageOfEvent } from "../../events/services/events.service";
 
 export function EventPage({ eventId }: PageProps<"Event">) {
   const query = useRead(api.getEvent, { params: { id: eventId } });
