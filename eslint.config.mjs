@@ -97,7 +97,7 @@ export default defineConfig(
     "Shared parts know nothing of features or pages.",
   ),
   forbidImports(
-    ["apps/mobile/src/navigation/{index,go,params,links,defineFeature,PageHeader,headerActions}.*"],
+    ["apps/mobile/src/navigation/{index,go,params,paths,links,defineFeature,PageHeader,headerActions}.*"],
     "/features/|^\\./(registry|PageHost|TabShell|TabStack|SignedInFlow|StatusSwitch)",
     "Features import this file, so it can't import them.",
   ),

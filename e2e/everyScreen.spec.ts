@@ -1,19 +1,19 @@
-import { readFileSync } from "node:fs";
+import appPaths from "../apps/mobile/src/navigation/paths";
 import { DEMO_PHONES } from "../apps/server/src/features/demo/accounts";
 import { api, expect, screenshot, test } from "./support";
 import { audit } from "./support/audit";
 
 test.use({ emptyDemo: false });
 
-const PARAMS = readFileSync("apps/mobile/src/navigation/params.ts", "utf8");
-const PAGE_NAMES = /type PageParams = \{(.*?)^\};/ms.exec(PARAMS)[1].match(/(?<=^ {2})\w+(?=:)/gm);
+// The app is a CommonJS package, whose exports arrive together.
+const { PATHS } = appPaths;
 
 const LOOKS = {
-  "light English": { locale: "en-US", colorScheme: "light" },
-  "dark Chinese": { locale: "zh-CN", colorScheme: "dark" },
+  "light English, 360 wide": { locale: "en-US", colorScheme: "light", width: 360 },
+  "dark Chinese, 430 wide": { locale: "zh-CN", colorScheme: "dark", width: 430 },
 };
 
-/** Each page's path, under the person who has most to see on it. */
+/** Each page's params, under the person who has most to see on it. The guest visits every page not named. */
 let tours;
 
 test.beforeAll(async ({ world }) => {
@@ -34,47 +34,43 @@ test.beforeAll(async ({ world }) => {
   const [order] = (await guest.call(api.listMyOrders)).items;
   const thread = (await guest.call(api.listThreads)).items.find(({ kind }) => kind === "manager");
 
-  const guestPages = {
-    Home: "",
-    Profile: `people/${host.id}`,
-    Photos: `photos?index=0&urls=${encodeURIComponent(event.posterUrl)}`,
-    BrowseOutings: "outings",
-    StartOuting: `outings/new?eventId=${event.id}`,
-    Outing: `outings/${live.id}`,
-    Invitation: `i/${coming.inviteCode}`,
-    Pass: `outings/${live.id}/pass`,
-    Bill: `outings/${live.id}/bill`,
-    Split: `outings/${live.id}/split`,
-    BillLog: `outings/${live.id}/bill/log`,
-    Events: "events",
-    Event: `events/${event.id}`,
-    BuyTickets: `events/${event.id}/tickets`,
-    VenueMap: `events/${event.id}/map`,
-    Checkout: `checkout?kind=share&outingId=${coming.id}`,
-    Result: `result/${order.id}`,
-    Inbox: "messages",
-    Thread: `threads/${thread.id}`,
-    Support: "support",
-    Me: "me",
-    EditProfile: "me/edit",
-    MyOutings: "me/outings",
-    MyBookings: "me/bookings",
-    MyTickets: "me/tickets",
-    Orders: "me/orders",
-    Coupons: "me/coupons",
-    WantToGo: "me/want-to-go",
-    Recommended: "me/recommended",
-    Membership: "membership",
-    Settings: "settings",
-    Blocked: "settings/blocked",
-  };
-  tours = [
-    [guest, guestPages],
-    [friend, { MyRequests: "me/requests", PayRequest: `requests/${request.id}` }],
-    [host, { NewPost: "posts/new", Invite: `outings/${coming.id}/invite`, EditOuting: `outings/${coming.id}/edit` }],
-    [manager, { Floor: "floor", FloorTable: `floor/${live.id}`, ScanPass: "floor/scan", Door: "door" }],
+  const [ofLive, ofComing, ofEvent] = [{ outingId: live.id }, { outingId: coming.id }, { eventId: event.id }];
+  const others = [
+    [friend, { MyRequests: {}, PayRequest: { requestId: request.id } }],
+    [host, { NewPost: {}, Invite: ofComing, EditOuting: ofComing }],
+    [manager, { Floor: {}, FloorTable: ofLive, ScanPass: {}, Door: {} }],
   ];
+  const guestParams = {
+    Profile: { userId: host.id },
+    Photos: { index: 0, urls: event.posterUrl },
+    StartOuting: ofEvent,
+    Outing: ofLive,
+    Invitation: { code: coming.inviteCode },
+    Pass: ofLive,
+    Bill: ofLive,
+    Split: ofLive,
+    BillLog: ofLive,
+    Event: ofEvent,
+    BuyTickets: ofEvent,
+    VenueMap: ofEvent,
+    Checkout: { kind: "share", ...ofComing },
+    Result: { orderId: order.id },
+    Thread: { threadId: thread.id },
+  };
+  const rest = Object.keys(PATHS).filter((name) => !others.some(([, pages]) => name in pages));
+  tours = [[guest, Object.fromEntries(rest.map((name) => [name, guestParams[name]]))], ...others];
 });
+
+function addressOf(name, params) {
+  const query = new URLSearchParams(params);
+  const path = (PATHS[name].path ?? PATHS[name]).replace(/:(\w+)/g, (_, key) => {
+    const value = query.get(key);
+    expect(value, `${name}'s ${key}`).toBeTruthy();
+    query.delete(key);
+    return value;
+  });
+  return `${path}?${query}`;
+}
 
 /** Moves as the browser's own buttons do, which is much quicker than loading the app again. */
 async function moveTo(page, path) {
@@ -89,17 +85,16 @@ async function moveTo(page, path) {
 for (const [look, options] of Object.entries(LOOKS)) {
   test(`every page is accessible, translated, quiet and within the screen in ${look}`, async ({ openApp }) => {
     test.slow();
-    expect(tours.flatMap(([, pages]) => Object.keys(pages)).sort()).toEqual([...PAGE_NAMES].sort());
     const faults = [];
 
     for (const [who, pages] of tours) {
-      const page = await openApp(who, "me", { ...options, width: 360 });
+      const page = await openApp(who, "me", options);
       await expect(page.getByRole("tablist")).toBeVisible();
       const logged = [];
       page.on("console", (message) => message.type() === "error" && logged.push(`logged: ${message.text()}`));
 
-      for (const [name, path] of Object.entries(pages)) {
-        await moveTo(page, path);
+      for (const [name, params] of Object.entries(pages)) {
+        await moveTo(page, addressOf(name, params));
         await screenshot(page, `${options.locale}-${name}`);
         faults.push(...[...(await audit(page)), ...logged.splice(0)].map((fault) => `${name}: ${fault}`));
       }
