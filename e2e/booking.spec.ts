@@ -33,6 +33,12 @@ test("check 3: table hold expiry", async ({ world, openApp }) => {
   await tapPlace(bens, "A1");
   await button(bens, "Hold this table").click();
   await expect(button(bens, "Pay ¥1,000")).toBeEnabled();
+  await bens.goto("me/bookings");
+  await button(bens, "Pay deposit").click();
+  await expect(button(bens, "Pay ¥1,000")).toBeEnabled();
+  await bens.goto(`events/${event.id}/map`);
+  await button(bens, "Continue to checkout").click();
+  await expect(button(bens, "Pay ¥1,000")).toBeEnabled();
   await bens.goBack();
   await expectDrawn(bens, "A1", "mine");
   await screenshot(bens, "map-my-hold");
@@ -144,6 +150,12 @@ test("with no WebGL the map still draws, zooms and pans; when what fits is gone,
   await expect.poll(async () => (await boxOfPlace(page, "A2")).width).toBeCloseTo(fitted.width, 0);
 
   await button(page, "Party size").click();
+  await page.getByRole("textbox", { name: "Party size" }).fill("30");
+  await button(page, "Show tables").click();
+  await button(page, "Clear filters").click();
+  await expect(shown(page, "2 tables free")).toBeVisible();
+
+  await button(page, "Party size").click();
   await page.getByRole("textbox", { name: "Party size" }).fill("5");
   await page.getByRole("textbox", { name: "Budget" }).fill("6.000");
   await button(page, "Show tables").click();
@@ -160,4 +172,16 @@ test("with no WebGL the map still draws, zooms and pans; when what fits is gone,
   await expect(shown(page, "1 table free")).toBeVisible();
   await button(page, "Show as a list").click();
   await expect(button(page, /^Table /)).toHaveText([/A2.*Free/]);
+
+  await button(page, "Stop waiting").click();
+  await expect(button(page, "Stop waiting")).toBeHidden();
+  const mine = await world.lockTable(ana, event.tables[1]);
+  await page.reload();
+  await button(page, "Party size").click();
+  await page.getByRole("textbox", { name: "Party size" }).fill("5");
+  await page.getByRole("textbox", { name: "Budget" }).fill("6000");
+  await button(page, "Show tables").click();
+  await expect(shown(page, "You have table A2")).toBeVisible();
+  await button(page, "Open outing").click();
+  await expect(page).toHaveURL(new RegExp(mine.id));
 });

@@ -1,12 +1,12 @@
-import appPaths from "../apps/mobile/src/navigation/paths";
+import { createRequire } from "node:module";
 import { DEMO_PHONES } from "../apps/server/src/features/demo/accounts";
 import { api, expect, screenshot, test } from "./support";
 import { audit } from "./support/audit";
 
 test.use({ emptyDemo: false });
 
-// The app is a CommonJS package, whose exports arrive together.
-const { PATHS } = appPaths;
+// The app is a CommonJS package.
+const { PATHS } = createRequire(import.meta.url)("../apps/mobile/src/navigation/paths.ts");
 
 const LOOKS = {
   "light English, 360 wide": { locale: "en-US", colorScheme: "light", width: 360 },

@@ -14,11 +14,11 @@ export function OfflineBanner() {
   return (
     <Row role="status" aria-live="polite" justify="center" style={styles.banner}>
       <Icon icon={WifiOff} color="warning" size={sizes.iconSmall} />
-      <Text variant="caption" bold color="warning">
-        {t("offline")}
-      </Text>
       <Text variant="caption" color="warning">
-        {t("offlineDetail")}
+        <Text variant="caption" bold color="warning">
+          {t("offline")}
+        </Text>
+        {` · ${t("offlineDetail")}`}
       </Text>
     </Row>
   );

@@ -12,7 +12,9 @@ type AreaLabelsProps = { plan: Plan };
 export const AreaLabels = memo(function AreaLabels({ plan }: AreaLabelsProps) {
   const { t } = useTranslation("booking");
   return plan.areas.map(({ kind, label, x, y, width, height }, index) => {
-    const text = label || (kind === "zone" ? "" : t(`areas.${kind}`));
+    // A bar that a venue has labelled "Bar" is translated like one with no label.
+    const isPlain = kind !== "zone" && (!label || label === t(`areas.${kind}`, { lng: "en" }));
+    const text = isPlain ? t(`areas.${kind}`) : (label ?? "");
     const upright = kind !== "zone" && height > width * 2 && /^[ -~]*$/.test(text);
     const [length, depth] = upright ? [height, width] : [width, height];
     const size = Math.min((plan.width / LETTERS_ACROSS_PLAN) * (kind === "zone" ? 0.7 : 1), depth * 0.7);

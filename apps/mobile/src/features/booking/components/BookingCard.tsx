@@ -2,8 +2,8 @@ import { formatYuan, type ListedBooking } from "@nightlife/contract";
 import QrIcon from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Column, Divider, Row, Text } from "../../../components/ui";
-import { sizes } from "../../../constants/tokens";
-import { useDates } from "../../../hooks";
+import { sizes, space } from "../../../constants/tokens";
+import { useDates, useMe } from "../../../hooks";
 import { go } from "../../../navigation";
 import { EventPoster } from "../../events/components/EventPoster";
 import { hasPass } from "../services/passes";
@@ -14,6 +14,7 @@ type BookingCardProps = { booking: ListedBooking };
 export function BookingCard({ booking }: BookingCardProps) {
   const { t } = useTranslation("booking");
   const dates = useDates();
+  const me = useMe();
   const { event, outingId, table } = booking;
   return (
     <Card onPress={() => go.to("Outing", { outingId })}>
@@ -28,16 +29,27 @@ export function BookingCard({ booking }: BookingCardProps) {
             {event.venue.name}
           </Text>
         </Column>
-        <BookingBadge state={booking.state} />
       </Row>
       <Divider />
       <Row>
         <Column gap="none" grow>
-          <Text bold>{t("table.name", { label: table.label })}</Text>
+          <Row wrap gap="none" style={{ columnGap: space.sm }}>
+            <Text bold>{t("table.name", { label: table.label })}</Text>
+            <BookingBadge state={booking.state} />
+          </Row>
           <Text variant="caption" color="inkSoft">
             {t("table.minimum", { amount: formatYuan(table.minSpendFen) })}
           </Text>
         </Column>
+        {booking.state === "held" && booking.initiatorId === me.id && (
+          <Button
+            compact
+            needsNetwork
+            variant="outlined"
+            label={t("hold.pay")}
+            onPress={() => go.to("Checkout", { kind: "deposit", bookingId: booking.id })}
+          />
+        )}
         {hasPass(booking) && (
           <Button
             compact

@@ -30,7 +30,7 @@ export const PickerControls = memo(function PickerControls({ choices, choose, bo
           ]}
         />
       )}
-      <Row gap="lg">
+      <Row gap="xl">
         <Column grow>
           {kind === "tables" ? (
             <TableFilters filter={filter} onChange={(filter) => choose({ filter })} />

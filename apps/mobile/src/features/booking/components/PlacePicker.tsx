@@ -8,6 +8,7 @@ import { useChoices } from "../hooks/useChoices";
 import { useSeatHolds } from "../hooks/useSeatHolds";
 import { ANY_TABLE, fits, marksOf, type Mark, type PlaceKind } from "../services/marks";
 import { planOf } from "../services/plan";
+import { HeldTableBar } from "./HeldTableBar";
 import { LoadedPlan } from "./LoadedPlan";
 import { PickerControls } from "./PickerControls";
 import { SeatList } from "./SeatList";
@@ -54,12 +55,19 @@ export function PlacePicker({ event, map, outingId, pick = "tables", onRefresh }
 
   const header = <PickerControls choices={choices} choose={choose} both={both} tiers={event.tiers} />;
   const holding = map.tables.find(({ state, bookingId }) => state === "held" && bookingId);
+  const fitting = map.tables.filter((listed) => listed.bookingId || fits(listed, filter));
+  const clearFilter = () => choose({ filter: ANY_TABLE });
   const bar = () => {
-    if (closed && !holding) return <Banner message={phrase(closed, language)} />;
-    if (kind === "tables") return <TablesBar eventId={event.id} map={map} filter={filter} />;
-    return (
-      <SeatsBar mine={map.seats.filter(({ mine }) => mine)} tiers={event.tiers} settling={pendingSeatIds.length > 0} />
-    );
+    if (holding?.bookingId && kind === "tables") return <HeldTableBar table={holding} bookingId={holding.bookingId} />;
+    if (closed) return <Banner message={phrase(closed, language)} />;
+    if (kind === "seats") {
+      const mine = map.seats.filter((seat) => seat.mine);
+      const anyFree = map.seats.some(({ state }) => state === "free");
+      return <SeatsBar mine={mine} tiers={event.tiers} anyFree={anyFree} settling={pendingSeatIds.length > 0} />;
+    }
+    // An empty list says it all.
+    if (asList && fitting.length === 0) return null;
+    return <TablesBar eventId={event.id} map={map} filter={filter} onClearFilter={clearFilter} />;
   };
 
   const places = () => {
@@ -68,8 +76,14 @@ export function PlacePicker({ event, map, outingId, pick = "tables", onRefresh }
       return <LoadedPlan plan={plan} marks={marks} kind={kind} onPick={onPick} />;
     }
     if (kind === "tables") {
-      const tables = map.tables.filter((listed) => listed.bookingId || fits(listed, filter));
-      return <TableList tables={tables} onPick={({ id }) => setTableId(id)} onRefresh={onRefresh} />;
+      return (
+        <TableList
+          tables={fitting}
+          onClearFilter={clearFilter}
+          onPick={({ id }) => setTableId(id)}
+          onRefresh={onRefresh}
+        />
+      );
     }
     const seats = map.seats.filter((seat) => !tierId || seat.tierId === tierId);
     return <SeatList seats={seats} tiers={event.tiers} onPick={toggle} onRefresh={onRefresh} />;

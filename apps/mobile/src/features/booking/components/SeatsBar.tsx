@@ -2,36 +2,39 @@ import { formatYuan, limits, sumFen, type Seat, type TicketTier } from "@nightli
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { shallow } from "zustand/shallow";
-import { Button, Column, Row, Text } from "../../../components/ui";
-import { sizes } from "../../../constants/tokens";
+import { Button } from "../../../components/ui";
 import { go } from "../../../navigation";
-import { HoldRing } from "../../checkout/components/HoldRing";
 import { firstLapse } from "../services/placeChanges";
+import { BarNote } from "./BarNote";
 
-type SeatsBarProps = { mine: Seat[]; tiers: TicketTier[]; settling: boolean };
+type SeatsBarProps = { mine: Seat[]; tiers: TicketTier[]; anyFree: boolean; settling: boolean };
 
 // Other people's seats change all the time.
-const unchanged = (before: SeatsBarProps, after: SeatsBarProps) =>
-  shallow(before.mine, after.mine) && before.tiers === after.tiers && before.settling === after.settling;
+const unchanged = ({ mine, ...rest }: SeatsBarProps, { mine: nextMine, ...nextRest }: SeatsBarProps) =>
+  shallow(mine, nextMine) && shallow(rest, nextRest);
 
-export const SeatsBar = memo(function SeatsBar({ mine, tiers, settling }: SeatsBarProps) {
+export const SeatsBar = memo(function SeatsBar({ mine, tiers, anyFree, settling }: SeatsBarProps) {
   const { t } = useTranslation("booking");
   const count = mine.length;
   const totalFen = sumFen(mine.map(({ tierId }) => tiers.find(({ id }) => id === tierId)?.priceFen ?? 0));
-  // The bar keeps its height when the first seat is held, so that the plan doesn't move under the next tap.
+  const note = () => {
+    if (count > 0) {
+      const labels = mine.map(({ label }) => label).join(" · ");
+      return (
+        <BarNote
+          oneLine
+          title={t("seats.held", { count })}
+          detail={labels}
+          heldUntil={new Date(firstLapse(mine)).toISOString()}
+        />
+      );
+    }
+    if (!anyFree) return <BarNote title={t("seats.allGone")} detail={t("wish.why")} />;
+    return <BarNote oneLine title={t("seats.pick")} detail={t("seats.pickDetail", { max: limits.seatsPerHold })} />;
+  };
   return (
     <>
-      <Row gap="md" style={{ minHeight: sizes.control }}>
-        {count > 0 && <HoldRing until={new Date(firstLapse(mine)).toISOString()} />}
-        <Column gap="none" grow aria-live="polite">
-          <Text bold>{count > 0 ? t("seats.held", { count }) : t("seats.pick")}</Text>
-          <Text variant="caption" color="inkSoft" numberOfLines={1}>
-            {count > 0
-              ? mine.map(({ label }) => label).join(" · ")
-              : t("seats.pickDetail", { max: limits.seatsPerHold })}
-          </Text>
-        </Column>
-      </Row>
+      {note()}
       <Button
         needsNetwork
         disabled={count === 0 || settling}

@@ -5,15 +5,25 @@ import { ListFrame } from "../../../components/feedback";
 import { Badge, Card, Column, Row, Text } from "../../../components/ui";
 import { LOOKS, tableLook } from "../services/marks";
 
-type TableListProps = { tables: Table[]; onPick: (table: Table) => void; onRefresh: () => unknown };
+type TableListProps = {
+  tables: Table[];
+  onPick: (table: Table) => void;
+  onClearFilter: () => void;
+  onRefresh: () => unknown;
+};
 
-export function TableList({ tables, onPick, onRefresh }: TableListProps) {
+export function TableList({ tables, onPick, onClearFilter, onRefresh }: TableListProps) {
   const { t } = useTranslation("booking");
   return (
     <ListFrame
       gap="sm"
       list={{ data: tables, error: null, refetch: onRefresh }}
-      empty={{ icon: SearchX, title: t("filter.noneFit"), message: t("filter.widen") }}
+      empty={{
+        icon: SearchX,
+        title: t("filter.noneFit"),
+        message: t("filter.widen"),
+        action: { label: t("filter.clear"), onPress: onClearFilter },
+      }}
       renderItem={(table) => {
         const look = tableLook(table);
         return (

@@ -96,7 +96,7 @@ export function TableSheet({
     <Sheet visible title={t("table.name", { label: table.label })} onClose={onClose} actions={actions()}>
       {notice()}
       <TableTerms table={table} partySize={partySize} />
-      <CutOffNote kind="deposit" cutOffAt={cutOffAt} timeZone={timeZone} />
+      {(!!bookingId || (available && !closed)) && <CutOffNote kind="deposit" cutOffAt={cutOffAt} timeZone={timeZone} />}
     </Sheet>
   );
 }

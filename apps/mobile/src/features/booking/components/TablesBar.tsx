@@ -3,92 +3,74 @@ import Bell from "lucide-react-native/icons/bell";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/feedback";
-import { Button, Column, Row, Text } from "../../../components/ui";
+import { Button } from "../../../components/ui";
 import { useWrite } from "../../../hooks";
 import { go } from "../../../navigation";
-import { HoldRing } from "../../checkout/components/HoldRing";
 import { fits, type TableFilter } from "../services/marks";
+import { BarNote } from "./BarNote";
 
-type TablesBarProps = { eventId: string; map: VenueMap; filter: TableFilter };
+type TablesBarProps = { eventId: string; map: VenueMap; filter: TableFilter; onClearFilter: () => void };
 
-/** What to do next about a table: finish paying for mine, pick a free one, or wait for one. */
-export function TablesBar({ eventId, map, filter }: TablesBarProps) {
+/** What to do next with no table held: pick a free one, ask for less, go to the one I have, or wait for one. */
+export function TablesBar({ eventId, map, filter, onClearFilter }: TablesBarProps) {
   const { t } = useTranslation("booking");
-  const release = useWrite(api.releaseTable, { refreshes: [api.getMap, api.getOuting, api.quoteOrder] });
   const wish = useWrite(api.wishForTable, { refreshes: [api.getMap] });
   const dropWish = useWrite(api.dropTableWish, { refreshes: [api.getMap] });
   const params = { id: eventId };
 
-  const held = map.tables.find(({ state, bookingId }) => state === "held" && bookingId);
-  if (held?.bookingId && held.heldUntil) {
-    const { id, label, depositFen, bookingId } = held;
+  const onSale = map.tables.filter(({ state }) => state !== "released");
+  const fitting = onSale.filter((table) => fits(table, filter));
+  const free = fitting.filter(({ state }) => state === "free");
+  const { label, outingId } = map.tables.find((table) => table.outingId) ?? {};
+  const wishedForThese = map.wish?.partySize === filter.partySize && map.wish.budgetFen === filter.budgetFen;
+
+  const next = () => {
+    if (free.length > 0) {
+      const amount = formatYuan(Math.min(...free.map(({ minSpendFen }) => minSpendFen)));
+      return <BarNote title={t("table.freeCount", { count: free.length })} detail={t("table.freeFrom", { amount })} />;
+    }
+    if (fitting.length === 0 && onSale.length > 0) {
+      return (
+        <>
+          <BarNote title={t("filter.noneFit")} detail={t("filter.widen")} />
+          <Button variant="outlined" label={t("filter.clear")} onPress={onClearFilter} />
+        </>
+      );
+    }
+    if (outingId) {
+      return (
+        <>
+          <BarNote title={t("table.yours", { label })} detail={t("wish.noOthers")} />
+          <Button label={t("openOuting")} onPress={() => go.resetTo("Outing", { outingId })} />
+        </>
+      );
+    }
     return (
       <>
-        <Row gap="md">
-          <HoldRing until={held.heldUntil} />
-          <Column gap="none" grow>
-            <Text bold>{t("hold.title", { label })}</Text>
-            <Text variant="caption" color="inkSoft">
-              {t("hold.detail", { amount: formatYuan(depositFen) })}
-            </Text>
-          </Column>
-        </Row>
-        <Row>
+        <BarNote title={t("wish.allGone")} detail={t("wish.why")} />
+        {!wishedForThese && (
           <Button
             needsNetwork
-            variant="outlined"
-            busy={release.isPending}
-            label={t("hold.giveUp")}
-            onPress={() => release.send({ params: { id } })}
+            icon={Bell}
+            busy={wish.isPending}
+            label={t("wish.ask")}
+            onPress={() => wish.send({ params, body: filter })}
           />
-          <Button
-            grow
-            needsNetwork
-            label={t("hold.resume")}
-            onPress={() => go.to("Checkout", { kind: "deposit", bookingId })}
-          />
-        </Row>
+        )}
       </>
     );
-  }
-
-  const fitting = map.tables.filter((table) => table.state !== "released" && fits(table, filter));
-  const free = fitting.filter(({ state }) => state === "free");
-  const waiting = map.wish && (
-    <Banner
-      tone="accent"
-      icon={BellRing}
-      message={t("wish.waiting")}
-      action={{ label: t("wish.stop"), busy: dropWish.isPending, onPress: () => dropWish.send({ params }) }}
-    />
-  );
-  const lowest = formatYuan(Math.min(...free.map(({ minSpendFen }) => minSpendFen)));
-  const [title, detail] =
-    free.length > 0
-      ? [t("table.freeCount", { count: free.length }), t("table.freeFrom", { amount: lowest })]
-      : fitting.length > 0
-        ? [t("wish.allGone"), t("wish.why")]
-        : [t("filter.noneFit"), t("filter.widen")];
-  const wishedForThese = map.wish?.partySize === filter.partySize && map.wish.budgetFen === filter.budgetFen;
+  };
 
   return (
     <>
-      <Column gap="none" aria-live="polite">
-        <Text bold>{title}</Text>
-        <Text variant="caption" color="inkSoft">
-          {detail}
-        </Text>
-      </Column>
-      {free.length === 0 && fitting.length > 0 && !wishedForThese ? (
-        <Button
-          needsNetwork
-          icon={Bell}
-          busy={wish.isPending}
-          label={t("wish.ask")}
-          onPress={() => wish.send({ params, body: filter })}
+      {next()}
+      {map.wish && (
+        <Banner
+          tone="accent"
+          icon={BellRing}
+          message={t("wish.waiting")}
+          action={{ label: t("wish.stop"), busy: dropWish.isPending, onPress: () => dropWish.send({ params }) }}
         />
-      ) : (
-        waiting
       )}
     </>
   );

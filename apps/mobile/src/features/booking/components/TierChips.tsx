@@ -12,7 +12,7 @@ export function TierChips({ tiers, tierId, onChange }: TierChipsProps) {
         .map(({ id, name, priceFen }) => (
           <Chip
             key={id}
-            label={`${name} · ${formatYuan(priceFen)}`}
+            label={`${formatYuan(priceFen)} · ${name}`}
             selected={id === tierId}
             onPress={() => onChange(id === tierId ? null : id)}
           />

@@ -7,6 +7,8 @@ import { useDates, usePagedRead, useRead, useSocketEvent } from "../../../hooks"
 import { go, type PageProps } from "../../../navigation";
 import { hasPass } from "../services/passes";
 
+const SHORT_LABEL = 5;
+
 export function PassPage({ outingId }: PageProps<"Pass">) {
   const { t } = useTranslation("booking");
   const dates = useDates();
@@ -26,10 +28,10 @@ export function PassPage({ outingId }: PageProps<"Pass">) {
           {booking && hasPass(booking) ? (
             <Card gap="lg">
               <Column gap="none">
-                <Text variant="amount" center role="heading">
+                <Text variant={booking.table.label.length > SHORT_LABEL ? "title" : "amount"} center role="heading">
                   {t("table.name", { label: booking.table.label })}
                 </Text>
-                <Text color="inkSoft" center>
+                <Text color="inkSoft" center numberOfLines={2}>
                   {title}
                 </Text>
               </Column>
@@ -46,8 +48,13 @@ export function PassPage({ outingId }: PageProps<"Pass">) {
               )}
               <Divider />
               <Column gap="md">
+                <Column gap="none">
+                  <Text bold>{venue.name}</Text>
+                  <Text variant="caption" color="inkSoft" selectable>
+                    {venue.address}
+                  </Text>
+                </Column>
                 <FactRow label={t("pass.when")} value={dates.start(startsAt, venue.timeZone)} />
-                <FactRow label={t("pass.where")} value={`${venue.name}\n${venue.address}`} />
                 <FactRow label={t("table.capacity")} value={t("table.people", { count: booking.table.capacity })} />
                 {booking.manager && <FactRow label={t("pass.manager")} value={booking.manager.nickname} />}
               </Column>

@@ -3,7 +3,7 @@ import { opacity, type Palette } from "../../../constants/tokens";
 import { record, rounded } from "./brush";
 import { shortSide, type Area, type Plan } from "./plan";
 
-const AREA_FILLS = { stage: "ink", bar: "line", danceFloor: "accentTint", entrance: "fill", zone: "fill" } as const;
+const AREA_FILLS = { stage: "inkSoft", bar: "line", danceFloor: "accentTint", entrance: "fill", zone: "fill" } as const;
 const DANCE_TILES = 5;
 
 export function paintFloor(plan: Plan, colors: Palette): SkPicture {
