@@ -1,3 +1,4 @@
+import { EVENT_SEARCH_LENGTH, firstCharacters } from "@nightlife/contract";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -10,14 +11,14 @@ import { IconButton } from "./IconButton";
 
 type SearchBoxProps = { label: string; onSearch: (text: string) => void; initial?: string };
 
-/** Holds its own text and reports it, trimmed, when typing pauses. Change its `key` to empty it. */
+/** Holds its own text and reports it, cut to what the server takes, when typing pauses. Change its `key` to empty it. */
 export function SearchBox({ label, onSearch, initial = "" }: SearchBoxProps) {
   const { t } = useTranslation("common");
   const [text, setText] = useState(initial);
   const report = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
   const change = (typed: string) => {
     setText(typed);
-    report(typed.trim());
+    report(firstCharacters(typed.trim(), EVENT_SEARCH_LENGTH));
     if (typed === "") report.flush();
   };
   return (
