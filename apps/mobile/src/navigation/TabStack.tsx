@@ -14,6 +14,12 @@ const Stack = createNativeStackNavigator<PageParams>();
 
 const DEMO_CLOCK = <DemoClockButton />;
 
+// The web's header leaves room for one button only, and a long title would run under a second.
+const ROOM_FOR_BUTTONS = {
+  headerRightContainerStyle: { flexBasis: "auto" },
+  headerTitleContainerStyle: { flexShrink: 1 },
+};
+
 type TabStackProps = { firstPage: TabPage };
 
 export function TabStack({ firstPage }: TabStackProps) {
@@ -33,6 +39,7 @@ export function TabStack({ firstPage }: TabStackProps) {
           headerShadowVisible: false,
           headerStyle: { backgroundColor: colors.ground },
           headerTintColor: colors.ink,
+          ...ROOM_FOR_BUTTONS,
         }}
       >
         {PAGE_NAMES.filter((name) => name === firstPage || !isTabPage(name)).map((name) => (
