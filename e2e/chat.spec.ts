@@ -3,6 +3,7 @@ import type { Page, WebSocketRoute } from "@playwright/test";
 import sharp from "sharp";
 import { connectSocket } from "../apps/server/src/testing/sockets";
 import { api, expect, screenshot, test } from "./support";
+import { audit } from "./support/audit";
 
 /** Carries a page's socket, so that the test can cut it or lose one announcement. */
 async function tapLine(page: Page) {
@@ -99,6 +100,75 @@ test("a guest and their manager talk through a dropped connection", async ({ wor
   await guest.reload();
   await expect(composer(guest)).toHaveValue("Half a thought");
   await expect(said(manager).filter({ hasText: "Written before a restart" })).toHaveCount(1);
+
+  await test.step("the manager saves a reply, which outlasts closing the sheet, and deletes it", async () => {
+    const field = manager.getByLabel("New saved reply");
+    await press(manager, "Saved replies");
+    await field.fill("Cake at midnight");
+    await press(manager, "Close");
+    await press(manager, "Saved replies");
+    await press(manager, "Save");
+    await expect(field).toHaveValue("");
+    await press(manager, "Cake at midnight");
+    await expect(said(guest).filter({ hasText: "Cake at midnight" })).toBeVisible();
+    await press(manager, "Saved replies");
+    await press(manager, "Delete saved reply: Cake at midnight");
+    await expect(manager.getByRole("dialog").getByText("Cake at midnight")).toBeHidden();
+  });
+});
+
+test("a member copies, reports and blocks from a thread, and deletes an unsent message", async ({ world, openApp }) => {
+  const [ana, ben] = [await world.person("Ana"), await world.person("Ben")];
+  const outing = await world.lockTable(ana, (await world.event()).tables[0]);
+  await world.join(ben, outing);
+  const { id: threadId } = (await ana.call(api.listThreads)).items.find(({ kind }) => kind === "outing");
+  const text = `Cheap tickets at https://example.com/${"x".repeat(80)}`;
+  const bensPhone = await connectSocket(world.url, ben);
+  await bensPhone.emit("message:send", { threadId, text, clientId: "spam" });
+  bensPhone.socket.close();
+
+  const page = await openApp(ana, "../health", { width: 360, permissions: ["clipboard-read", "clipboard-write"] });
+  const line = await tapLine(page);
+  await page.goto(`threads/${threadId}`);
+  await said(page).click();
+  expect(await audit(page)).toEqual([]);
+  await press(page, "Copy text");
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(text);
+
+  await said(page).click();
+  await press(page, "View profile");
+  await expect(page.getByRole("heading", { name: "Ben" })).toBeVisible();
+  await page.goBack();
+
+  await said(page).click();
+  await press(page, "Report this message");
+  await page.getByLabel("Details").fill("Third time tonight");
+  await page.keyboard.press("Escape");
+  await said(page).click();
+  await press(page, "Report this message");
+  await page.getByRole("radio", { name: "Spam or a scam" }).click();
+  const [report] = await Promise.all([page.waitForResponse("**/reports"), press(page, "Send report")]);
+  expect(report.request().postDataJSON()).toMatchObject({ kind: "message", note: "Third time tonight" });
+  await expect(page.getByText("We'll look into it")).toBeVisible();
+
+  await said(page).click();
+  await press(page, "Block this person");
+  await press(page, "Block");
+  await expect(page.getByText("Message from someone you blocked").filter({ visible: true })).toBeVisible();
+  await expect(said(page)).toHaveCount(0);
+
+  const height = async () => (await composer(page).boundingBox()).height;
+  const oneLine = await height();
+  await composer(page).fill("One\nTwo\nThree");
+  expect(await height()).toBeGreaterThan(oneLine);
+  await composer(page).fill("Never mind");
+  expect(await height()).toBe(oneLine);
+  await line.cut();
+  await press(page, "Send");
+  await press(page, "Delete");
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await expect(said(page)).toHaveCount(0);
+  line.up = true;
 });
 
 test("a long thread pages back with few rows mounted, and an empty one catches up", async ({ world, openApp }) => {
@@ -120,11 +190,36 @@ test("a long thread pages back with few rows mounted, and an empty one catches u
   line.up = true;
   await expect(page.getByText("Line 110", { exact: true })).toBeInViewport({ timeout: 15_000 });
 
-  await page.mouse.move(150, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, -1500);
-    await expect(page.getByText("Line 1", { exact: true })).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [50] });
+  /** Opened afresh, it holds its last page only. */
+  async function reopen() {
+    await page.goBack();
+    await press(page, "Contact support");
+    await expect(page.getByText("Line 110", { exact: true })).toBeInViewport();
+  }
+
+  await test.step("the reader keeps their place when an earlier page comes", async () => {
+    await reopen();
+    let answer;
+    await page.route(/before=/, (route) => (answer = () => route.continue()), { times: 1 });
+    await page.mouse.move(150, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, -1500);
+      await expect(page.getByText("Line 61", { exact: true })).toBeInViewport({ timeout: 200 });
+      expect(answer).toBeDefined();
+    }).toPass({ intervals: [50] });
+    await answer();
+    await expect(page.getByText("Line 60", { exact: true })).toBeAttached();
+    await expect(page.getByText("Line 61", { exact: true })).toBeInViewport();
+  });
+
+  await test.step("a reader who stays at the very top gets every page", async () => {
+    await reopen();
+    const pinning = await page
+      .getByTestId("transcript")
+      .evaluate((list) => setInterval(() => [list, ...list.children].forEach((part) => (part.scrollTop = 0)), 10));
+    await expect(page.getByText("Line 1", { exact: true })).toBeInViewport();
+    await page.evaluate((timer) => clearInterval(timer), pinning);
+  });
   expect(await said(page).count()).toBeLessThan(60);
   await press(page, "Go to the latest message");
   await expect(page.getByText("Line 110", { exact: true })).toBeInViewport();

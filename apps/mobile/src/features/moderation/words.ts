@@ -22,7 +22,8 @@ export const moderationWords = defineWords({
     sent: "Thanks. We'll look into it.",
     block: "Block this person",
     blockTitle: "Block this person?",
-    blockEffect: "You won't see their posts or outings, and they can't join yours. You can undo this in Settings.",
+    blockEffect:
+      "You won't see their posts, outings or messages, and they can't join your outings. You can undo this in Settings.",
     blockConfirm: "Block",
     blocked: "Blocked",
   },
@@ -42,7 +43,7 @@ export const moderationWords = defineWords({
     sent: "感谢反馈，我们会尽快处理。",
     block: "拉黑此人",
     blockTitle: "拉黑此人？",
-    blockEffect: "你将看不到对方的动态和组局，对方也无法加入你的局。可在设置中取消拉黑。",
+    blockEffect: "你将看不到对方的动态、组局和消息，对方也无法加入你的局。可在设置中取消拉黑。",
     blockConfirm: "拉黑",
     blocked: "已拉黑",
   },

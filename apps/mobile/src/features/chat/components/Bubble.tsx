@@ -22,7 +22,7 @@ export function Bubble({ mine, text, photoUrl, request }: BubbleProps) {
       {!!words && (
         <Row style={[styles.bubble, mine && styles.bubbleMine]}>
           {request && <Icon icon={REQUEST_ICONS[request]} color={ink} />}
-          <Text color={ink} bold={!!request} testID="said">
+          <Text color={ink} bold={!!request} testID="said" style={styles.words}>
             {words}
           </Text>
         </Row>
@@ -42,4 +42,6 @@ const useStyles = themedStyles((colors) => ({
   bubbleMine: { backgroundColor: colors.accent },
   stack: { alignItems: "flex-start", gap: space.xs, maxWidth: "100%" },
   stackMine: { alignItems: "flex-end" },
+  // Lets a browser break a long link.
+  words: { minWidth: 0 },
 }));

@@ -4,8 +4,9 @@ import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet } from "react-native";
-import { Column, Field, IconButton, Row } from "../../../components/ui";
+import { StyleSheet } from "react-native";
+import { Column, IconButton, Row } from "../../../components/ui";
+import { GrowingField } from "../../../components/ui/GrowingField";
 import { sizes, space } from "../../../constants/tokens";
 import { pickPhotos } from "../../media/services/photos.service";
 import { useMessageDraft } from "../hooks/useMessageDraft";
@@ -22,7 +23,7 @@ export function Composer({ threadId, hasSavedReplies }: ComposerProps) {
   const { t } = useTranslation("chat");
   const [draft, setDraft, discardDraft] = useMessageDraft(threadId);
   const [showsReplies, setShowsReplies] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
+
   const announceTyping = useTypingAnnouncer(threadId);
   const text = draft.trim();
   const length = countCharacters(text);
@@ -43,20 +44,18 @@ export function Composer({ threadId, hasSavedReplies }: ComposerProps) {
         <IconButton icon={MessageSquareText} label={t("replies.title")} onPress={() => setShowsReplies(true)} />
       )}
       <Column grow style={styles.field}>
-        <Field
+        <GrowingField
           label={t("compose")}
           hideLabel
           placeholder={t("compose")}
-          multiline
+
           value={draft}
           limit={length > SHOW_COUNT_FROM ? limits.message : undefined}
           onChangeText={(typed) => {
             setDraft(typed);
             if (typed) announceTyping();
           }}
-          // A browser's text area doesn't grow by itself.
-          onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
-          style={[styles.input, Platform.OS === "web" && { height: draft ? contentHeight : 0 }]}
+          style={styles.input}
         />
       </Column>
       <IconButton

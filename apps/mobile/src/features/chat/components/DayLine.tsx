@@ -17,4 +17,4 @@ export function DayLine({ at }: { at: string }) {
   );
 }
 
-const styles = StyleSheet.create({ line: { paddingTop: space.sm } });
+const styles = StyleSheet.create({ line: { paddingVertical: space.sm } });

@@ -1,12 +1,13 @@
 import type { Message, ThreadKind } from "@nightlife/contract";
 import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
-import Flag from "lucide-react-native/icons/flag";
-import { useState } from "react";
+import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 import { toast } from "../../../components/feedback";
-import { Button, Sheet, Text } from "../../../components/ui";
+import { Card, Column, LinkRow, Sheet, Text } from "../../../components/ui";
+import { space } from "../../../constants/tokens";
 import { useMe } from "../../../hooks";
+import { go } from "../../../navigation";
 import { ReportSheet } from "../../moderation/components/ReportSheet";
 import { useChatWords } from "../hooks/useChatWords";
 
@@ -16,8 +17,7 @@ export function MessageOptions({ message, kind, onClose }: MessageOptionsProps) 
   const { t } = useTranslation(["chat", "common"]);
   const { lineOf } = useChatWords();
   const me = useMe();
-  const [reporting, setReporting] = useState(false);
-  const { id, senderId } = message;
+  const userId = kind !== "support" && message.senderId !== me.id && message.senderId;
 
   async function copy() {
     await setStringAsync(lineOf(message));
@@ -25,16 +25,34 @@ export function MessageOptions({ message, kind, onClose }: MessageOptionsProps) 
     toast.show(t("common:copied"));
   }
 
-  if (reporting && senderId) return <ReportSheet kind="message" id={id} userId={senderId} onClose={onClose} />;
-  return (
-    <Sheet visible title={t("options")} onClose={onClose}>
-      <Text color="inkSoft" numberOfLines={4}>
-        {lineOf(message)}
-      </Text>
-      {!!message.text && <Button variant="outlined" icon={Copy} label={t("copy")} onPress={copy} />}
-      {senderId !== me.id && kind !== "support" && (
-        <Button variant="outlined" icon={Flag} label={t("report")} onPress={() => setReporting(true)} />
+  const options = (
+    <Column gap="none">
+      <Card style={{ marginBottom: space.sm }}>
+        <Text color="inkSoft" numberOfLines={3}>
+          {lineOf(message)}
+        </Text>
+      </Card>
+      {!!message.text && <LinkRow icon={Copy} label={t("copy")} onPress={copy} />}
+      {!!userId && (
+        <LinkRow
+          icon={UserRound}
+          label={t("viewProfile")}
+          onPress={() => {
+            onClose();
+            go.to("Profile", { userId });
+          }}
+        />
       )}
+    </Column>
+  );
+
+  return userId ? (
+    <ReportSheet kind="message" id={message.id} userId={userId} title={t("options")} onClose={onClose}>
+      {options}
+    </ReportSheet>
+  ) : (
+    <Sheet visible title={t("options")} onClose={onClose}>
+      {options}
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ export function NoticeLine({ message, asCard }: NoticeLineProps) {
 
   if (asCard)
     return (
-      <Card onPress={open}>
+      <Card onPress={open} style={styles.card}>
         <Row>
           <Column gap="xs" grow>
             <Text>{lineOf(message)}</Text>
@@ -48,6 +48,7 @@ export function NoticeLine({ message, asCard }: NoticeLineProps) {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  card: { marginBottom: space.xs },
+  line: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   target: { justifyContent: "center" },
 });

@@ -18,12 +18,17 @@ export function OutgoingBubble({ outgoing }: { outgoing: Outgoing }) {
     <View style={bubbleLayout.mine}>
       <Bubble mine text={text} photoUrl={imageUrl ?? photo?.uri} request={request} />
       {state === "sending" ? (
-        <Text variant="caption" color="inkSoft">
+        <Text variant="caption" color="inkSoft" style={bubbleLayout.stamp}>
           {t("status.sending")}
         </Text>
       ) : (
         <>
-          <Text variant="caption" color={state === "refused" ? "danger" : "warning"} role="alert">
+          <Text
+            variant="caption"
+            color={state === "refused" ? "danger" : "warning"}
+            role="alert"
+            style={{ textAlign: "right" }}
+          >
             {reason ? t("said", { name: t("status.failed"), text: reason }) : t("willRetry")}
           </Text>
           <Row gap="none">

@@ -1,4 +1,4 @@
-import type { ThreadKind } from "@nightlife/contract";
+import { thumbUrlOf, type ThreadKind } from "@nightlife/contract";
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,12 +12,14 @@ import { bubbleLayout } from "./bubbleLayout";
 
 type SentBubbleProps = { row: Extract<ChatRow, { type: "bubble" }>; kind: ThreadKind; onChoose: () => void };
 
-export function SentBubble({ row: { message, mine, opensRun, status }, kind, onChoose }: SentBubbleProps) {
+export function SentBubble({ row: { message, mine, opensRun, stamped, status }, kind, onChoose }: SentBubbleProps) {
   const { t } = useTranslation("chat");
   const { lineOf, nameOf } = useChatWords();
   const dates = useDates();
   const { imageUrl, request, sender } = message;
   const time = dates.time(message.sentAt);
+  // A photo has no words to copy, which leaves only reporting.
+  const choose = message.text || (!mine && kind !== "support") ? onChoose : undefined;
 
   const body = (
     <View style={mine ? bubbleLayout.mine : bubbleLayout.theirs}>
@@ -29,18 +31,27 @@ export function SentBubble({ row: { message, mine, opensRun, status }, kind, onC
       <Tappable
         accessibilityHint={imageUrl ? undefined : t("options")}
         onPress={imageUrl ? () => go.to("Photos", { urls: [imageUrl], index: 0 }) : onChoose}
-        onLongPress={onChoose}
+        onLongPress={choose}
+        accessibilityActions={choose && [{ name: "longpress", label: t("options") }]}
+        onAccessibilityAction={choose}
         style={bubbleLayout.target}
       >
-        <Bubble mine={mine} text={message.text && lineOf(message)} photoUrl={imageUrl} request={request?.kind} />
+        <Bubble
+          mine={mine}
+          text={message.text && lineOf(message)}
+          photoUrl={imageUrl && thumbUrlOf(imageUrl)}
+          request={request?.kind}
+        />
       </Tappable>
-      <Row>
-        {request?.doneAt && <Badge label={t("request.done")} tone="success" icon={Check} />}
-        {request && !request.doneAt && <Badge label={t("request.open")} tone="warning" />}
-        <Text variant="caption" color="inkSoft" tabular>
-          {status ? `${time} · ${t(`status.${status}`)}` : time}
-        </Text>
-      </Row>
+      {stamped && (
+        <Row style={bubbleLayout.stamp}>
+          {request?.doneAt && <Badge label={t("request.done")} tone="success" icon={Check} />}
+          {request && !request.doneAt && <Badge label={t("request.open")} tone="warning" />}
+          <Text variant="caption" color="inkSoft" tabular>
+            {status ? `${time} · ${t(`status.${status}`)}` : time}
+          </Text>
+        </Row>
+      )}
     </View>
   );
 

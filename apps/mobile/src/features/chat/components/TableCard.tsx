@@ -2,22 +2,26 @@ import { formatYuan, type HostedTable, type Thread } from "@nightlife/contract";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useTranslation } from "react-i18next";
-import { Badge, Card, Column, IconButton, Row, Text } from "../../../components/ui";
-import { useDates, useMe } from "../../../hooks";
+import { Badge, Column, IconButton, Row, Text } from "../../../components/ui";
+import { sizes, space } from "../../../constants/tokens";
+import { themedStyles, useDates, useMe } from "../../../hooks";
 import { go } from "../../../navigation";
 import { useChatWords } from "../hooks/useChatWords";
+import { useKeyboardShown } from "../hooks/useKeyboardShown";
 import { ThreadEmblem } from "./ThreadEmblem";
 
 type TableCardProps = { thread: Thread; table: HostedTable };
 
-/** Pinned above a manager thread, and short enough to stay there with the keyboard open. */
+/** Pinned above a manager thread, until the keyboard needs its room. */
 export function TableCard({ thread, table }: TableCardProps) {
   const { t } = useTranslation("chat");
   const { nameOf } = useChatWords();
   const dates = useDates();
   const isGuest = table.initiator.id === useMe().id;
+  const styles = useStyles();
+  const typing = useKeyboardShown();
   const { outing, outingId } = thread;
-  if (!outing || !outingId) return null;
+  if (!outing || !outingId || typing) return null;
 
   const { label, state, manager, managerExpectedAt } = table;
   const ended = state === "closed" || state === "cancelled" ? state : undefined;
@@ -27,7 +31,7 @@ export function TableCard({ thread, table }: TableCardProps) {
       : t("hostedBy", { label });
 
   return (
-    <Card>
+    <Column gap="xs" style={styles.bar}>
       <Row>
         <ThreadEmblem thread={thread} />
         <Column gap="none" grow>
@@ -63,6 +67,15 @@ export function TableCard({ thread, table }: TableCardProps) {
           amount: formatYuan(table.minSpendFen),
         })}
       </Text>
-    </Card>
+    </Column>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    borderBottomColor: colors.line,
+    borderBottomWidth: sizes.line,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+}));

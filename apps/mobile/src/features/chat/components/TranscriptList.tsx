@@ -1,19 +1,18 @@
 import type { Message, Thread } from "@nightlife/contract";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
-import Headset from "lucide-react-native/icons/headset";
-import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { LoadFailure, Placard, SkeletonCards } from "../../../components/feedback";
-import { Button, IconButton } from "../../../components/ui";
+import { IconButton } from "../../../components/ui";
 import { sizes, space } from "../../../constants/tokens";
 import type { useTranscript } from "../hooks/useTranscript";
 import type { ChatRow } from "../services/rows";
 import { DayLine } from "./DayLine";
+import { EarlierMessages } from "./EarlierMessages";
 import { NoticeLine } from "./NoticeLine";
 import { OutgoingBubble } from "./OutgoingBubble";
+import { QuietThread } from "./QuietThread";
 import { SentBubble } from "./SentBubble";
 import { TypingLine } from "./TypingLine";
 
@@ -44,14 +43,7 @@ export function TranscriptList({ thread, rows, transcript, onChoose }: Transcrip
   const settledAt = useRef(0);
   useEffect(() => void (settledAt.current = Date.now() + SETTLE_MS), [last?.key, last?.type]);
 
-  if (rows.length === 0) {
-    const quiet =
-      thread.kind === "support"
-        ? { icon: Headset, title: t("quiet.support"), message: t("quiet.supportDetail") }
-        : { icon: MessageCircle, title: t("quiet.other"), message: t("quiet.otherDetail") };
-    const pending = query.error ? <LoadFailure error={query.error} onRetry={query.refetch} /> : <SkeletonCards />;
-    return <View style={styles.content}>{query.data ? <Placard {...quiet} /> : pending}</View>;
-  }
+  if (rows.length === 0) return <QuietThread kind={thread.kind} query={query} />;
 
   function draw(row: ChatRow) {
     if (row.type === "day") return <DayLine at={row.at} />;
@@ -84,7 +76,9 @@ export function TranscriptList({ thread, rows, transcript, onChoose }: Transcrip
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          olderFailed ? <Button variant="quiet" compact label={t("olderFailed")} onPress={loadOlder} /> : null
+          query.data?.hasOlder ? (
+            <EarlierMessages key={query.data.messages[0]?.seq} failed={olderFailed} onLoad={loadOlder} />
+          ) : null
         }
       />
       <TypingLine threadId={thread.id} />
@@ -98,8 +92,7 @@ export function TranscriptList({ thread, rows, transcript, onChoose }: Transcrip
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, padding: space.lg },
   fill: { flex: 1 },
-  row: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  row: { paddingHorizontal: space.lg, paddingTop: space.xs },
   toLatest: { bottom: space.md, position: "absolute", right: space.lg },
 });

@@ -42,7 +42,7 @@ function OpenThread({ thread, transcript }: { thread: Thread; transcript: Return
 
   const rows = useMemo(() => {
     const unsent = queue.filter(({ threadId }) => threadId === thread.id);
-    return rowsOf(thread, data?.messages ?? [], unsent, me.id);
+    return rowsOf(thread, data, unsent, me.id);
   }, [thread, data, queue, me.id]);
   const isHost = table?.manager?.id === me.id;
   const takesRequests = table?.initiator.id === me.id && (table.state === "locked" || table.state === "seated");
@@ -50,7 +50,7 @@ function OpenThread({ thread, transcript }: { thread: Thread; transcript: Return
   return (
     <PageFrame
       scroll={false}
-      header={table && <TableCard thread={thread} table={table} />}
+
       actions={
         kind !== "system" && (
           <>
@@ -67,6 +67,7 @@ function OpenThread({ thread, transcript }: { thread: Thread; transcript: Return
           <IconButton icon={PartyPopper} label={t("openOuting")} onPress={() => go.to("Outing", { outingId })} />
         )}
       </PageHeader>
+      {table && <TableCard thread={thread} table={table} />}
       <TranscriptList thread={thread} rows={rows} transcript={transcript} onChoose={setChosen} />
       {chosen && <MessageOptions message={chosen} kind={kind} onClose={() => setChosen(undefined)} />}
     </PageFrame>

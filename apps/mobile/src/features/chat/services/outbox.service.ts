@@ -37,8 +37,8 @@ export function dropOutgoing(clientId: string | null) {
 
 async function upload({ clientId, photo, imageUrl }: Outgoing) {
   if (!photo || imageUrl) return imageUrl;
-  const { shrinkPhoto, uploadPhoto } = await import("../../media/services/photos.service");
-  const url = await uploadPhoto(await shrinkPhoto(photo));
+  const { shrinkAndUpload } = await import("../../media/services/photos.service");
+  const url = await shrinkAndUpload(photo);
   update(withId(clientId), { imageUrl: url });
   return url;
 }

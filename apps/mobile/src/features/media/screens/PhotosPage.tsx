@@ -29,6 +29,11 @@ export function PhotosPage({ urls: given = [], index: first }: PageProps<"Photos
         <IconButton icon={X} color="white" label={t("common:close")} onPress={go.back} />
       </Row>
       <View style={styles.page} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+        {urls.length === 0 && (
+          <Text center color="white">
+            {t("common:unavailable")}
+          </Text>
+        )}
         {stage && <PhotoPager urls={urls} index={index} onIndex={setIndex} width={stage.width} height={stage.height} />}
       </View>
       {urls.length > 1 && (

@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from "expo
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { Linking } from "react-native";
 import { confirm, toast } from "../../../components/feedback";
-import { i18n, requestAsUser } from "../../../services";
+import { CallError, i18n, requestAsUser } from "../../../services";
 import { photoPart } from "./photoPart";
 
 /** A picture on this phone. */
@@ -35,7 +35,7 @@ export async function pickPhotos(limit = 1): Promise<LocalPhoto[]> {
     if (assets && assets.length > limit) toast.show(i18n.t("media:tooMany", { total: limit }));
     return (assets ?? []).slice(0, limit).map(({ uri, width, height }) => ({ uri, width, height }));
   } catch {
-    toast.show(i18n.t("media:unreadable"));
+    toast.failure(i18n.t("media:unreadable"));
     return [];
   }
 }
@@ -97,4 +97,12 @@ export async function uploadPhoto(
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
   });
   return url;
+}
+
+/** For a post or a message. The phone may have cleared away a photo that waited in a draft, which is said as such. */
+export async function shrinkAndUpload(photo: LocalPhoto, onProgress?: (fraction: number) => void) {
+  const shrunk = await shrinkPhoto(photo).catch(() => {
+    throw new CallError("image_unreadable", i18n.t("media:unreadable"));
+  });
+  return uploadPhoto(shrunk, onProgress);
 }
