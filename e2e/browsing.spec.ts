@@ -2,6 +2,7 @@ import { api, expect, screenshot, test } from "./support";
 import { button, publishOuting, shown } from "./support/outings";
 
 test("a guest filters and searches outings, sees seats go, and joins in two taps", async ({ world, openApp }) => {
+  await world.event();
   const venueId = (await world.venue({ city: "Hangzhou" })).id;
   const { tables } = await world.event({ venueId });
   const [ana, lei] = [await world.person("Ana", { isFeaturedHost: true }), await world.person("小雷")];
@@ -24,7 +25,10 @@ test("a guest filters and searches outings, sees seats go, and joins in two taps
   await page.getByRole("radio", { name: "6 or more seats" }).click();
   await expect(shown(page, "No outings match")).toBeVisible();
   await button(page, "Clear filters").click();
-  await page.getByRole("textbox", { name: "Search outings" }).fill("生日派对");
+  const search = page.getByRole("textbox", { name: "Search outings" });
+  await search.fill("A pasted essay. ".repeat(20));
+  await expect(shown(page, "No outings match")).toBeVisible();
+  await search.fill("生日派对");
   await card("周五生日派对").click();
   await page.getByRole("button", { name: "Join", exact: true }).click();
   await expect(shown(page, "Ben (you)")).toBeVisible();

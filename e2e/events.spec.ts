@@ -14,7 +14,8 @@ test("the events list filters by night and city, searches in Chinese, and keeps 
   const ana = await world.person("Ana", { city: "Chongqing" });
   const page = await openApp(ana, "events");
 
-  await page.getByRole("button", { name: "Chongqing", exact: true }).click();
+  await page.getByRole("button", { name: "City", exact: true }).click();
+  await page.getByRole("radio", { name: "Chongqing" }).click();
   await expect(rowsOf(page)).toHaveText([/霓虹电音之夜.*From ¥300/, /Slow Jams/]);
   const { nights } = await ana.call(api.getEventChoices);
   const [, later] = (await ana.call(api.listEvents, { query: { city: "Chongqing" } })).items;

@@ -1,12 +1,13 @@
 import { api, formatYuan, type OutingFilters } from "@nightlife/contract";
 import Armchair from "lucide-react-native/icons/armchair";
 import Calendar from "lucide-react-native/icons/calendar";
-import MapPin from "lucide-react-native/icons/map-pin";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 import { ChipRow } from "../../../components/ui";
-import { useDates, useRead } from "../../../hooks";
-import { ChoiceChip } from "./ChoiceChip";
+import { useRead } from "../../../hooks";
+import { ChoiceChip } from "../../events/components/ChoiceChip";
+import { CityChip } from "../../events/components/CityChip";
+import { useNightName } from "../../events/hooks/useNightName";
 
 const SEATS = [1, 2, 3, 4, 6];
 const SHARES_FEN = [0, 20_000, 30_000, 50_000, 100_000];
@@ -15,23 +16,16 @@ type OutingFilterChipsProps = { filters: OutingFilters; onChange: (change: Outin
 
 export function OutingFilterChips({ filters, onChange }: OutingFilterChipsProps) {
   const { t } = useTranslation("discovery");
-  const dates = useDates();
-  const { cities = [], nights = [] } = useRead(api.getEventChoices).data ?? {};
+  const nameOf = useNightName();
+  const nights = useRead(api.getEventChoices).data?.nights ?? [];
   return (
     <ChipRow>
-      <ChoiceChip
-        title={t("filters.city")}
-        icon={MapPin}
-        choices={cities}
-        labelOf={String}
-        value={filters.city}
-        onChange={(city) => onChange({ city })}
-      />
+      <CityChip city={filters.city} onChange={(city) => onChange({ city })} />
       <ChoiceChip
         title={t("filters.date")}
         icon={Calendar}
         choices={nights}
-        labelOf={dates.night}
+        labelOf={nameOf}
         value={filters.date}
         onChange={(date) => onChange({ date })}
       />

@@ -35,7 +35,13 @@ export function BrowseOutingsPage() {
   );
   return (
     <PageFrame scroll={false} header={header} actions={<StartOutingButton />}>
-      <ListFrame list={{ ...list, data }} renderItem={(outing) => <OutingCard outing={outing} />} empty={empty} />
+      {/* A new search starts from the top. */}
+      <ListFrame
+        key={JSON.stringify(filters)}
+        list={{ ...list, data }}
+        renderItem={(outing) => <OutingCard outing={outing} />}
+        empty={empty}
+      />
     </PageFrame>
   );
 }

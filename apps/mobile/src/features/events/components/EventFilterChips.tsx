@@ -1,52 +1,33 @@
-import { addNights, DEFAULT_TIME_ZONE, nightOf } from "@nightlife/contract";
-import MapPin from "lucide-react-native/icons/map-pin";
+import { api } from "@nightlife/contract";
 import { useTranslation } from "react-i18next";
-import { Chip, ChipRow, Column } from "../../../components/ui";
-import { useDates, useServerNow } from "../../../hooks";
+import { Chip, ChipRow } from "../../../components/ui";
+import { useRead } from "../../../hooks";
+import { useNightName } from "../hooks/useNightName";
+import { CityChip } from "./CityChip";
 
 export type ChipFilters = { city?: string; date?: string };
 
-type EventFilterChipsProps = {
-  choices: { cities: string[]; nights: string[] } | undefined;
-  chosen: ChipFilters;
-  onChange: (chosen: ChipFilters) => void;
-};
+type EventFilterChipsProps = { chosen: ChipFilters; onChange: (chosen: ChipFilters) => void };
 
-// A choice keeps its chip after its last event has gone, so that it can still be seen and undone.
-const including = (options: string[] = [], chosen?: string) =>
-  chosen && !options.includes(chosen) ? [chosen, ...options] : options;
-
-export function EventFilterChips({ choices, chosen, onChange }: EventFilterChipsProps) {
+export function EventFilterChips({ chosen: { city, date }, onChange }: EventFilterChipsProps) {
   const { t } = useTranslation("events");
-  const dates = useDates();
-  const tonight = nightOf(new Date(useServerNow(60_000)), DEFAULT_TIME_ZONE);
-  const nearNights = { [tonight]: t("list.tonight"), [addNights(tonight, 1)]: t("list.tomorrow") };
-  const cities = including(choices?.cities, chosen.city);
-
-  const chip = (filter: keyof ChipFilters, value: string | undefined, label: string, icon?: typeof MapPin) => (
-    <Chip
-      key={value ?? filter}
-      label={label}
-      icon={icon}
-      selected={chosen[filter] === value}
-      onPress={() => onChange({ ...chosen, [filter]: chosen[filter] === value ? undefined : value })}
-    />
-  );
+  const nameOf = useNightName();
+  const onSale = useRead(api.getEventChoices).data?.nights ?? [];
+  // A night keeps its chip after its last event has gone, so that it can still be seen and undone.
+  const nights = date && !onSale.includes(date) ? [date, ...onSale] : onSale;
+  if (nights.length === 0 && !city) return null;
 
   return (
-    <Column gap="xs">
-      <ChipRow>
-        {chip("date", undefined, t("list.anyNight"))}
-        {including(choices?.nights, chosen.date).map((night) =>
-          chip("date", night, nearNights[night] ?? dates.night(night)),
-        )}
-      </ChipRow>
-      {(cities.length > 1 || !!chosen.city) && (
-        <ChipRow>
-          {chip("city", undefined, t("list.allCities"), MapPin)}
-          {cities.map((city) => chip("city", city, city))}
-        </ChipRow>
-      )}
-    </Column>
+    <ChipRow>
+      <CityChip city={city} onChange={(picked) => onChange({ city: picked, date })} />
+      {[undefined, ...nights].map((night) => (
+        <Chip
+          key={night ?? ""}
+          label={night ? nameOf(night) : t("list.anyNight")}
+          selected={night === date}
+          onPress={() => onChange({ city, date: night === date ? undefined : night })}
+        />
+      ))}
+    </ChipRow>
   );
 }

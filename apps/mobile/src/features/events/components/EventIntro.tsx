@@ -2,6 +2,7 @@ import type { EventDetail } from "@nightlife/contract";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { Column, Icon, Row, Text } from "../../../components/ui";
+import { space } from "../../../constants/tokens";
 import { useDates } from "../../../hooks";
 import { EventPoster } from "./EventPoster";
 import { WantToGoHeart } from "./WantToGoHeart";
@@ -16,8 +17,8 @@ export function EventIntro({ event }: EventIntroProps) {
   return (
     <Column gap="md">
       {!!posterUrl && <EventPoster event={event} width="100%" aspectRatio={BANNER} corner="card" />}
-      <Row>
-        <Text variant="title" role="heading" grow>
+      <Row align="flex-start">
+        <Text variant="title" role="heading" grow style={{ paddingTop: space.sm }}>
           {title}
         </Text>
         <WantToGoHeart event={event} />

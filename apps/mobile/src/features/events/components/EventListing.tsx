@@ -15,7 +15,7 @@ export function EventListing(props: EventListingProps) {
         <EventRow
           event={event}
           onPress={() => go.to("Event", { eventId: event.id })}
-          trailing={<WantToGoHeart event={event} />}
+          corner={<WantToGoHeart event={event} />}
         />
       )}
     />

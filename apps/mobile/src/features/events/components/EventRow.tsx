@@ -1,18 +1,23 @@
-import { formatYuan, type EventSummary } from "@nightlife/contract";
+import type { EventSummary } from "@nightlife/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Badge, Card, Column, Row, Text } from "../../../components/ui";
+import { space } from "../../../constants/tokens";
 import { useDates, useServerNow } from "../../../hooks";
 import { sellsTickets, STAGE_TONES, stageOfEvent } from "../services/events.service";
 import { EventPoster } from "./EventPoster";
+import { LowestPrice } from "./LowestPrice";
 
 type EventRowProps = {
   event: EventSummary & { lowestPriceFen?: number | null };
   onPress?: () => unknown;
   trailing?: ReactNode;
+  /** An icon button on the last line, where it takes no room from the title. */
+  corner?: ReactNode;
 };
 
-export function EventRow({ event, onPress, trailing }: EventRowProps) {
+export function EventRow({ event, onPress, trailing, corner }: EventRowProps) {
   const { t } = useTranslation("events");
   const dates = useDates();
   const { title, startsAt, venue, lowestPriceFen } = event;
@@ -31,13 +36,14 @@ export function EventRow({ event, onPress, trailing }: EventRowProps) {
               {venue.name} · {venue.city}
             </Text>
           </Column>
-          <Row wrap>
-            {sellsTickets(stage) && typeof lowestPriceFen === "number" && (
-              <Text variant="caption" bold tabular color="accentInk">
-                {lowestPriceFen === 0 ? t("freeEntry") : t("from", { price: formatYuan(lowestPriceFen) })}
-              </Text>
-            )}
-            {stage !== "upcoming" && <Badge label={t(`status.${stage}`)} tone={STAGE_TONES[stage]} />}
+          <Row>
+            <Row wrap grow>
+              {sellsTickets(stage) && typeof lowestPriceFen === "number" && (
+                <LowestPrice fen={lowestPriceFen} color="accentInk" />
+              )}
+              {stage !== "upcoming" && <Badge label={t(`status.${stage}`)} tone={STAGE_TONES[stage]} />}
+            </Row>
+            {!!corner && <View style={styles.corner}>{corner}</View>}
           </Row>
         </Column>
         {trailing}
@@ -45,3 +51,5 @@ export function EventRow({ event, onPress, trailing }: EventRowProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ corner: { marginRight: -space.sm, marginVertical: -space.sm } });

@@ -1,10 +1,11 @@
-import { api, EVENT_SEARCH_LENGTH, firstCharacters } from "@nightlife/contract";
+import { api } from "@nightlife/contract";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PageFrame, SearchBox } from "../../../components/ui";
-import { usePagedRead, useRead } from "../../../hooks";
+import { usePagedRead } from "../../../hooks";
+import { refresh } from "../../../services";
 import { EventFilterChips, type ChipFilters } from "../components/EventFilterChips";
 import { EventListing } from "../components/EventListing";
 
@@ -13,8 +14,7 @@ export function EventsPage() {
   const [chosen, setChosen] = useState<ChipFilters>({});
   const [search, setSearch] = useState("");
   const [clearings, setClearings] = useState(0);
-  const q = firstCharacters(search, EVENT_SEARCH_LENGTH) || undefined;
-  const choices = useRead(api.getEventChoices);
+  const q = search || undefined;
   const list = usePagedRead(api.listEvents, { query: { ...chosen, q } }, { keepPrevious: true });
 
   function clearFilters() {
@@ -36,13 +36,19 @@ export function EventsPage() {
   const filters = (
     <>
       <SearchBox key={clearings} label={t("list.search")} onSearch={setSearch} />
-      <EventFilterChips choices={choices.data} chosen={chosen} onChange={setChosen} />
+      <EventFilterChips chosen={chosen} onChange={setChosen} />
     </>
   );
 
   return (
     <PageFrame scroll={false} header={filters}>
-      <EventListing list={list} empty={empty} onRefresh={() => Promise.all([list.refetch(), choices.refetch()])} />
+      {/* A new search starts from the top. */}
+      <EventListing
+        key={JSON.stringify([chosen, q])}
+        list={list}
+        empty={empty}
+        onRefresh={() => Promise.all([list.refetch(), refresh(api.getEventChoices)])}
+      />
     </PageFrame>
   );
 }

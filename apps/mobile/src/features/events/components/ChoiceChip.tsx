@@ -21,7 +21,7 @@ export function ChoiceChip<Value extends string | number>({
   value,
   onChange,
 }: ChoiceChipProps<Value>) {
-  const { t } = useTranslation("discovery");
+  const { t } = useTranslation("events");
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -32,12 +32,12 @@ export function ChoiceChip<Value extends string | number>({
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
-        <Column gap="none">
+        <Column gap="none" role="radiogroup" aria-label={title}>
           {[undefined, ...choices].map((choice) => (
             <CheckRow
               key={choice ?? ""}
               radio
-              label={choice === undefined ? t("any") : labelOf(choice)}
+              label={choice === undefined ? t("list.any") : labelOf(choice)}
               checked={choice === value}
               onChange={() => {
                 setOpen(false);
