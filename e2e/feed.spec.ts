@@ -1,5 +1,6 @@
 import { plainPicture } from "../apps/server/src/testing/pictures";
 import { api, expect, screenshot, test } from "./support";
+import { audit } from "./support/audit";
 
 const COLOURS = ["tomato", "gold", "teal", "orchid", "navy", "coral", "plum", "olive", "skyblue"];
 
@@ -16,6 +17,10 @@ test("a host posts nine photos, and a reader joins from that post", async ({ wor
   const page = await openApp(host, "posts/new");
   const publish = page.getByRole("button", { name: "Publish" });
   const text = page.getByLabel("What's happening?");
+  await text.fill("First thoughts");
+  await page.getByRole("button", { name: "Discard draft" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Discard draft" }).click();
+  await expect(text).toHaveValue("");
   await text.fill("Best s h i t in town");
 
   await test.step("a failed upload keeps the draft, and is retried", async () => {
@@ -33,6 +38,7 @@ test("a host posts nine photos, and a reader joins from that post", async ({ wor
     await (await chooser).setFiles(await Promise.all(files));
     await expect(page.getByText("1 photo didn't upload")).toBeVisible();
     await expect(publish).toBeDisabled();
+    expect(await audit(page)).toEqual([]);
     await screenshot(page, "post-failed", { width: 360 });
     await page.getByRole("alert").getByRole("button", { name: "Try again" }).click();
     await expect(publish).toBeEnabled();
@@ -111,4 +117,21 @@ test("a host posts nine photos, and a reader joins from that post", async ({ wor
     await page.getByRole("dialog").getByRole("button", { name: "Delete post" }).click();
     await expect(own).toBeHidden();
   });
+});
+
+test("a post that is published after its page was left doesn't close the next page", async ({ world, openApp }) => {
+  const page = await openApp(await world.person("Mia", { isFeaturedHost: true }));
+  let answer;
+  await page.route("**/posts", (route) =>
+    route.request().method() === "POST" ? (answer = () => route.continue()) : route.continue(),
+  );
+  await page.getByRole("button", { name: "New post" }).click();
+  await page.getByLabel("What's happening?").fill("On one bar of signal");
+  await page.getByRole("button", { name: "Publish" }).click();
+  await expect.poll(() => answer).toBeDefined();
+  await page.goBack();
+  await page.getByRole("button", { name: "Start outing" }).click();
+  await answer();
+  await expect(page.getByText("Published")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Start outing" })).toBeVisible();
 });

@@ -170,6 +170,7 @@ test("running holds come before tonight's tickets, and go when they run out", as
   expect((await guest.call(api.getHome)).next).toMatchObject([
     { kind: "tableHold", bookingId },
     { kind: "seatHold", seatIds: [event.seats[0].id] },
+    tickets,
   ]);
   await world.advance(600);
   expect((await guest.call(api.getHome)).next).toMatchObject([tickets]);

@@ -11,7 +11,7 @@ import { derive } from "../outings/summaries";
 type Served = z.output<typeof nextThing>;
 type Found<Thing = Served> = Thing extends unknown ? Omit<Thing, "event"> & { eventId: string } : never;
 
-const SHOWN = 2;
+const AT_MOST = 10;
 /** A pass or ticket appears this long before the doors open. */
 const HOURS_AHEAD = 24;
 const URGENCY: Served["kind"][] = ["tableHold", "seatHold", "pass", "ticket", "request", "bill"];
@@ -82,7 +82,7 @@ export async function listNextThings(scope: Scope, userId: string): Promise<Serv
   const things = found
     .flat()
     .toSorted((a, b) => URGENCY.indexOf(a.kind) - URGENCY.indexOf(b.kind))
-    .slice(0, SHOWN);
+    .slice(0, AT_MOST);
   const eventOf = await loadEvents(
     scope,
     things.map(({ eventId }) => eventId),

@@ -31,8 +31,9 @@ export function DraftPhotos({ photos }: DraftPhotosProps) {
   const tiles = photos.map(({ key, uri, url }, index) => (
     <Tappable
       key={key}
-      aria-label={nameOf(index)}
-      aria-selected={index === chosen}
+      aria-label={uploads[key]?.failure ? `${nameOf(index)}, ${t("compose.failed")}` : nameOf(index)}
+      accessibilityState={{ selected: index === chosen }}
+      aria-pressed={index === chosen}
       onPress={() => choose(index === chosen ? undefined : key)}
     >
       <Picture
@@ -116,6 +117,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     gap: space.xs,
     justifyContent: "center",
+    padding: space.xs,
   },
   chosen: { borderColor: colors.accentInk, borderWidth: space.xs },
   cover: {

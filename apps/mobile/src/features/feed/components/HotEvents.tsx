@@ -1,4 +1,4 @@
-import { formatYuan, type ListedEvent } from "@nightlife/contract";
+import type { ListedEvent } from "@nightlife/contract";
 import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
@@ -8,6 +8,7 @@ import { useColors, useDates } from "../../../hooks";
 import { go } from "../../../navigation";
 import { EventPoster } from "../../events/components/EventPoster";
 import { EventRow } from "../../events/components/EventRow";
+import { LowestPrice } from "../../events/components/LowestPrice";
 
 const CARD_WIDTH = 208;
 export const HOT_CARD_HEIGHT = 344;
@@ -44,10 +45,9 @@ export function HotEvents({ events }: HotEventsProps) {
 
 /** The words go under the poster, which has lettering of its own. */
 function HotEvent({ event }: { event: ListedEvent }) {
-  const { t } = useTranslation("events");
-  const { black } = useColors();
+  const { accentTint, black } = useColors();
   const dates = useDates();
-  const { title, startsAt, venue, lowestPriceFen } = event;
+  const { title, startsAt, venue, posterUrl, lowestPriceFen } = event;
   return (
     <Tappable role="link" style={styles.card} onPress={() => open(event)}>
       <EventPoster event={event} width={CARD_WIDTH} corner="card" />
@@ -61,10 +61,11 @@ function HotEvent({ event }: { event: ListedEvent }) {
         </Text>
       </Column>
       {lowestPriceFen !== null && (
-        <LinearGradient colors={[`${black}CC`, `${black}99`, `${black}00`]} style={styles.price}>
-          <Text variant="caption" bold tabular color="white">
-            {lowestPriceFen === 0 ? t("freeEntry") : t("from", { price: formatYuan(lowestPriceFen) })}
-          </Text>
+        <LinearGradient
+          colors={posterUrl ? [`${black}CC`, `${black}99`, `${black}00`] : [accentTint, accentTint]}
+          style={styles.price}
+        >
+          <LowestPrice fen={lowestPriceFen} color={posterUrl ? "white" : "accentInk"} />
         </LinearGradient>
       )}
     </Tappable>

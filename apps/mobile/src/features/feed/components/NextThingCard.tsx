@@ -9,17 +9,15 @@ import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 import { Card, Column, Icon, Row, Text } from "../../../components/ui";
 import { sizes, tones, type Tone } from "../../../constants/tokens";
-import { useColors, useDates, useServerNow } from "../../../hooks";
+import { useColors, useDates } from "../../../hooks";
 import { go } from "../../../navigation";
 
 type Look = { icon: LucideIcon; tone: Tone; title: string; when?: string; verb: string; open: () => unknown };
 
-function useLook(thing: NextThing): Look | null {
+function useLook(thing: NextThing, now: number): Look {
   const { t } = useTranslation("feed", { keyPrefix: "next" });
   const dates = useDates();
-  const now = useServerNow();
-  const leftMs = "heldUntil" in thing ? Date.parse(thing.heldUntil) - now : Infinity;
-  if (leftMs <= 0) return null;
+  const leftUntil = (moment: string) => dates.countdown(Date.parse(moment) - now);
   const hold = { icon: Timer, tone: "warning", verb: t("pay") } as const;
   const atDoor = {
     tone: "accent",
@@ -31,13 +29,13 @@ function useLook(thing: NextThing): Look | null {
     case "tableHold":
       return {
         ...hold,
-        title: t("tableHold", { table: thing.tableLabel, left: dates.countdown(leftMs) }),
+        title: t("tableHold", { table: thing.tableLabel, left: leftUntil(thing.heldUntil) }),
         open: () => go.to("Checkout", { kind: "deposit", bookingId: thing.bookingId, outingId: thing.outingId }),
       };
     case "seatHold":
       return {
         ...hold,
-        title: t("seatHold", { count: thing.seatIds.length, left: dates.countdown(leftMs) }),
+        title: t("seatHold", { count: thing.seatIds.length, left: leftUntil(thing.heldUntil) }),
         open: () => go.to("Checkout", { kind: "ticket", seatIds: thing.seatIds.join(",") }),
       };
     case "request":
@@ -68,12 +66,11 @@ function useLook(thing: NextThing): Look | null {
   }
 }
 
-type NextThingCardProps = { thing: NextThing };
+type NextThingCardProps = { thing: NextThing; now: number };
 
-export function NextThingCard({ thing }: NextThingCardProps) {
+export function NextThingCard({ thing, now }: NextThingCardProps) {
   const colors = useColors();
-  const look = useLook(thing);
-  if (!look) return null;
+  const look = useLook(thing, now);
   const { ink, tint } = tones[look.tone];
   return (
     <Card onPress={look.open} style={{ backgroundColor: colors[tint], borderColor: colors[tint] }}>

@@ -7,7 +7,7 @@ import { useMe, usePagedRead, useRead, useSocketEvent } from "../../../hooks";
 import { go, PageHeader } from "../../../navigation";
 import { HomeOutings } from "../components/HomeOutings";
 import { HOT_CARD_HEIGHT, HotEvents } from "../components/HotEvents";
-import { NextThingCard } from "../components/NextThingCard";
+import { NextThings } from "../components/NextThings";
 import { PostCard } from "../components/PostCard";
 
 const skeleton = (
@@ -41,13 +41,7 @@ export function HomePage() {
               empty={<></>}
               header={
                 <Column gap="lg">
-                  {next.length > 0 && (
-                    <Column gap="sm">
-                      {next.map((thing, index) => (
-                        <NextThingCard key={index} thing={thing} />
-                      ))}
-                    </Column>
-                  )}
+                  {next.length > 0 && <NextThings things={next} />}
                   {hotEvents.length > 0 && <HotEvents events={hotEvents} />}
                   <HomeOutings outings={outings} />
                   {!!posts.data?.length && <SectionHeading title={t("fromHosts")} />}

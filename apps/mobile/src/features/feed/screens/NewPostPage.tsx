@@ -1,13 +1,17 @@
 import { api, limits } from "@nightlife/contract";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import Star from "lucide-react-native/icons/star";
+import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Placard, toast } from "../../../components/feedback";
-import { Button, Field, IconButton, LinkRow, PageFrame } from "../../../components/ui";
-import { useMe, useWrite } from "../../../hooks";
-import { go } from "../../../navigation";
+import { StyleSheet } from "react-native";
+import { Banner, confirm, Placard, toast } from "../../../components/feedback";
+import { Button, IconButton, LinkRow, PageFrame } from "../../../components/ui";
+import { GrowingField } from "../../../components/ui/GrowingField";
+import { sizes } from "../../../constants/tokens";
+import { useMe, useOnline, useWrite } from "../../../hooks";
+import { go, PageHeader } from "../../../navigation";
 import { haptics } from "../../../services";
 import { EventRow } from "../../events/components/EventRow";
 import { AttachSheet } from "../components/AttachSheet";
@@ -36,7 +40,8 @@ function Composer() {
   const { text, photos, attachment } = usePostDraft();
   const uploads = useUploads();
   const [attaching, setAttaching] = useState(false);
-  useEffect(uploadRemaining, []);
+  const online = useOnline();
+  useEffect(uploadRemaining, [online]);
 
   const publish = useWrite(api.createPost, {
     refreshes: [api.listPosts],
@@ -45,7 +50,6 @@ function Composer() {
       discardPostDraft();
       haptics.success();
       toast.show(t("compose.published"));
-      go.back();
     },
   });
   const attach = (picked: Attachment | null) => {
@@ -54,6 +58,14 @@ function Composer() {
     publish.reset();
   };
 
+  async function askToDiscard() {
+    if (await confirm({ title: t("compose.discardTitle"), confirmLabel: t("compose.discard"), danger: true })) {
+      discardPostDraft();
+      publish.reset();
+    }
+  }
+
+  const isBlank = text.trim() === "" && photos.length === 0;
   const imageUrls = photos.flatMap(({ url }) => url ?? []);
   const failures = photos.flatMap(({ key }) => uploads[key]?.failure ?? []);
   const uploading = imageUrls.length + failures.length < photos.length;
@@ -63,12 +75,6 @@ function Composer() {
 
   const actions = (
     <>
-      <Banner
-        tone="danger"
-        title={t("compose.failures", { count: failures.length })}
-        message={failures[0]}
-        action={{ label: t("common:retry"), onPress: uploadRemaining }}
-      />
       <Banner tone="danger" message={publish.error?.field === "text" ? undefined : publish.error?.message} />
       <Button
         label={
@@ -76,21 +82,30 @@ function Composer() {
         }
         needsNetwork
         busy={uploading || publish.isPending}
-        disabled={failures.length > 0 || (text.trim() === "" && photos.length === 0)}
-        onPress={() => publish.mutate({ body: { text, imageUrls, ...carried } })}
+        disabled={failures.length > 0 || isBlank}
+        onPress={() => publish.mutate({ body: { text, imageUrls, ...carried } }, { onSuccess: go.back })}
       />
     </>
   );
 
   return (
     <PageFrame actions={actions}>
-      <Field
+      <PageHeader>
+        {!isBlank && <IconButton icon={Trash} label={t("compose.discard")} onPress={askToDiscard} />}
+      </PageHeader>
+      <GrowingField
         label={t("compose.text")}
-        multiline
+        style={styles.text}
         limit={limits.postText}
         value={text}
         error={textError}
         onChangeText={(typed) => usePostDraft.setState({ text: typed })}
+      />
+      <Banner
+        tone="danger"
+        title={t("compose.failures", { count: failures.length })}
+        message={failures[0]}
+        action={{ label: t("common:retry"), onPress: uploadRemaining }}
       />
       <DraftPhotos photos={photos} />
       {attachment ? (
@@ -110,3 +125,6 @@ function Composer() {
     </PageFrame>
   );
 }
+
+// Short enough to stay whole above the keyboard.
+const styles = StyleSheet.create({ text: { maxHeight: sizes.control * 4 } });

@@ -1,8 +1,8 @@
 import { limits, type EventSummary } from "@nightlife/contract";
 import { v4 as uuid } from "uuid";
 import { create } from "zustand";
-import { CallError, createUserStore, i18n } from "../../../services";
-import { pickPhotos, shrinkPhoto, uploadPhoto, type LocalPhoto } from "../../media/services/photos.service";
+import { CallError, createUserStore } from "../../../services";
+import { pickPhotos, shrinkAndUpload, type LocalPhoto } from "../../media/services/photos.service";
 
 /** `url` is set once it is on the server. */
 export type DraftPhoto = LocalPhoto & { key: string; url?: string };
@@ -26,11 +26,10 @@ async function upload(key: string) {
   const photo = usePostDraft.getState().photos.find((each) => each.key === key);
   if (!photo) return;
   try {
-    const url = await uploadPhoto(await shrinkPhoto(photo), (progress) => useUploads.setState({ [key]: { progress } }));
+    const url = await shrinkAndUpload(photo, (progress) => useUploads.setState({ [key]: { progress } }));
     changePhotos((photos) => photos.map((each) => (each.key === key ? { ...each, url } : each)));
   } catch (error) {
-    const failure = error instanceof CallError ? error.message : i18n.t("media:unreadable");
-    useUploads.setState({ [key]: { progress: 0, failure } });
+    useUploads.setState({ [key]: { progress: 0, failure: CallError.from(error).message } });
   }
 }
 

@@ -1,32 +1,22 @@
 import { api, type Post } from "@nightlife/contract";
 import { confirm, toast } from "../../../components/feedback";
 import { call, haptics, i18n, updateCachedItems } from "../../../services";
+import { saveHeart } from "../../events/services/saveHeart";
 
 type Likes = Pick<Post, "liked" | "likeCount">;
 
 const showLikes = (id: string, likes: Likes) =>
   updateCachedItems(api.listPosts, {}, (posts) => posts.map((post) => (post.id === id ? { ...post, ...likes } : post)));
 
-/** For each post with a call under way: what the user last asked for. */
-const wanted = new Map<string, boolean>();
-
-/** Shows at once. Quick taps go out one at a time, so that the last one wins, and a failure puts the heart back. */
-export async function toggleLike({ id, liked, likeCount }: Post) {
+/** Shows at once, and goes back if it can't be saved. */
+export function toggleLike({ id, liked, likeCount }: Post) {
   haptics.tick();
   showLikes(id, { liked: !liked, likeCount: likeCount + (liked ? -1 : 1) });
-  const sending = wanted.has(id);
-  wanted.set(id, !liked);
-  if (sending) return;
-
   let known: Likes = { liked, likeCount };
-  try {
-    while (known.liked !== wanted.get(id))
-      known = await call(known.liked ? api.unlikePost : api.likePost, { params: { id } });
-  } catch (error) {
-    toast.failure(error);
-  }
-  wanted.delete(id);
-  showLikes(id, known);
+  return saveHeart(id, !liked, {
+    save: async (on) => (known = await call(on ? api.likePost : api.unlikePost, { params: { id } })),
+    onSettled: () => showLikes(id, known),
+  });
 }
 
 export async function askToDeletePost({ id }: Post) {
