@@ -5,7 +5,8 @@ test("editing a profile keeps what was typed, retries a failed upload and crops 
   world,
   openApp,
 }) => {
-  const ana = await world.person("Ana");
+  await world.event();
+  const ana = await world.person("Ana", { city: "上海" });
   const page = await openApp(ana, "me/edit");
   const button = (name) => page.getByRole("button", { name, exact: true });
   await page.getByLabel("Nickname").fill("A");
@@ -15,6 +16,8 @@ test("editing a profile keeps what was typed, retries a failed upload and crops 
   await page.getByLabel("Nickname").fill(" Ana Banana ");
   await page.getByLabel("Bio").fill("House until sunrise");
   await button("Female").click();
+  await button("Shanghai").click();
+  await expect(page.getByLabel("City")).toHaveValue("Shanghai");
   await page.reload();
   await expect(page.getByLabel("Bio")).toHaveValue("House until sunrise");
 
@@ -29,7 +32,7 @@ test("editing a profile keeps what was typed, retries a failed upload and crops 
 
   await expect(page.getByText("Ana Banana").filter({ visible: true })).toBeVisible();
   const me = await ana.call(api.getMe);
-  expect(me).toMatchObject({ nickname: "Ana Banana", bio: "House until sunrise", gender: "female" });
+  expect(me).toMatchObject({ nickname: "Ana Banana", bio: "House until sunrise", gender: "female", city: "Shanghai" });
   const avatar = await (await fetch(world.url + me.avatarUrl)).arrayBuffer();
   expect(await sharp(avatar).metadata()).toMatchObject({ width: 512, height: 512 });
 });
@@ -86,6 +89,9 @@ test("deleting an account warns about the store, and waits until its outings are
   await deleteAccount();
   await expect(page.getByRole("alert")).toContainText("isn't settled yet");
   await screenshot(page, "delete-refused");
+  await page.getByRole("button", { name: "My outings" }).click();
+  await expect(page.getByRole("link", { name: outing.title })).toBeVisible();
+  await page.goBack();
   await ana.call(api.cancelOuting, { params: { id: outing.id } });
   await deleteAccount();
   await expect(page.getByLabel("Phone number")).toBeVisible();

@@ -1,11 +1,12 @@
 import { api, complain, limits, profileFields } from "@nightlife/contract";
-import { Controller } from "react-hook-form";
+import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components/feedback";
 import { Button, CheckRow, Column, FormField, PageFrame, Text } from "../../../components/ui";
 import { space } from "../../../constants/tokens";
 import { useMe, useSchemaForm, useWrite } from "../../../hooks";
 import { setMe, signOut } from "../../../services";
+import { CitySuggestions } from "../components/CitySuggestions";
 import { LegalLinks } from "../components/LegalLinks";
 import { accountWords } from "../words";
 
@@ -20,6 +21,7 @@ export function ProfileSetupPage() {
   const { nickname, city } = useMe();
   const update = useWrite(api.updateMe, { onSuccess: setMe });
   const form = useSchemaForm(setupForm, { nickname, city, acceptsTerms: false });
+  const typedCity = useWatch({ control: form.control, name: "city" });
   const submit = form.submit((body) => update.mutateAsync({ body }));
 
   return (
@@ -39,7 +41,10 @@ export function ProfileSetupPage() {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("city")}
       />
-      <FormField form={form} name="city" label={t("city")} hint={t("cityHint")} />
+      <Column gap="none">
+        <FormField form={form} name="city" label={t("city")} hint={t("cityHint")} />
+        <CitySuggestions typed={typedCity ?? ""} onPick={(picked) => form.setValue("city", picked)} />
+      </Column>
       <Controller
         control={form.control}
         name="acceptsTerms"

@@ -7,6 +7,7 @@ import { Button, Chip, ChipRow, Column, FormField, PageFrame, Text } from "../..
 import { useDraft, useMe, useSchemaForm, useWrite } from "../../../hooks";
 import { go } from "../../../navigation";
 import { refreshEverything, setMe } from "../../../services";
+import { CitySuggestions } from "../../account/components/CitySuggestions";
 import { AvatarEditor } from "../components/AvatarEditor";
 import { useAvatarUpload } from "../hooks/useAvatarUpload";
 
@@ -27,11 +28,13 @@ export function EditProfilePage() {
   const update = useWrite(api.updateMe, { onSuccess: setMe });
 
   const submit = form.submit(async (typed) => {
-    await update.mutateAsync({ body: { ...typed, gender: shown.gender, avatarUrl: shown.avatarUrl } });
+    await update.mutateAsync(
+      { body: { ...typed, gender: shown.gender, avatarUrl: shown.avatarUrl } },
+      { onSuccess: go.back },
+    );
     discardEdits();
     void refreshEverything();
     toast.show(t("edit.saved"));
-    go.back();
   });
   function discard() {
     discardEdits();
@@ -75,13 +78,22 @@ export function EditProfilePage() {
         multiline
         onChangeText={(bio) => keep({ bio })}
       />
-      <FormField
-        form={form}
-        name="city"
-        label={t("account:city")}
-        hint={t("account:cityHint")}
-        onChangeText={(city) => keep({ city })}
-      />
+      <Column gap="none">
+        <FormField
+          form={form}
+          name="city"
+          label={t("account:city")}
+          hint={t("account:cityHint")}
+          onChangeText={(city) => keep({ city })}
+        />
+        <CitySuggestions
+          typed={shown.city ?? ""}
+          onPick={(city) => {
+            form.setValue("city", city);
+            keep({ city });
+          }}
+        />
+      </Column>
       <Column gap="none">
         <Text variant="caption" bold>
           {t("edit.gender")}

@@ -5,7 +5,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { Banner, confirm } from "../../../components/feedback";
-import { CheckRow, Column, LinkRow, PageFrame, SectionHeading } from "../../../components/ui";
+import { Button, CheckRow, Column, LinkRow, PageFrame, SectionHeading } from "../../../components/ui";
 import { useMe, useWrite } from "../../../hooks";
 import { go } from "../../../navigation";
 import { chooseLanguage, signOut, useLanguageChoice } from "../../../services";
@@ -53,6 +53,9 @@ export function SettingsPage() {
         ))}
       </LinkGroup>
       <Banner tone="danger" title={t("settings.notDeleted")} message={deletion.error?.message} />
+      {deletion.error?.code === "account_has_outing" && (
+        <Button variant="outlined" label={t("links.MyOutings")} onPress={() => go.to("MyOutings")} />
+      )}
       <LinkGroup>
         <LinkRow icon={LogOut} label={t("settings.signOut")} detail={phone} onPress={askToSignOut} />
         <LinkRow icon={Trash} danger label={t("settings.delete")} disabled={deletion.isPending} onPress={askToDelete} />

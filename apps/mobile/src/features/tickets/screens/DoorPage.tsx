@@ -1,6 +1,7 @@
 import { api, doorCode } from "@nightlife/contract";
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { Banner, Placard } from "../../../components/feedback";
 import { QrScanner } from "../../../components/scanner/QrScanner";
 import { Button, FormField, PageFrame } from "../../../components/ui";
@@ -17,6 +18,8 @@ export function DoorPage() {
   });
 
   const checkTyped = form.submit(async (body) => {
+    // The keyboard would cover the verdict.
+    Keyboard.dismiss();
     const { outcome } = await admit.mutateAsync({ body });
     // An unknown code is most likely mistyped, so it stays to be corrected.
     if (outcome !== "unknown") form.reset();
