@@ -1,5 +1,6 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
 import { palettes, type Palette } from "../constants/tokens";
+import { useIsDark } from "./useIsDark";
 
 /** `StyleSheet.create` for both schemes: `const useStyles = themedStyles((colors) => ({ … }))`. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
@@ -8,6 +9,6 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const light = StyleSheet.create<Styles>(build(palettes.light));
   const dark = StyleSheet.create<Styles>(build(palettes.dark));
   return function useStyles() {
-    return useColorScheme() === "dark" ? dark : light;
+    return useIsDark() ? dark : light;
   };
 }

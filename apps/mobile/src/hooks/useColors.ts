@@ -1,6 +1,6 @@
-import { useColorScheme } from "react-native";
 import { palettes, type Palette } from "../constants/tokens";
+import { useIsDark } from "./useIsDark";
 
 export function useColors(): Palette {
-  return useColorScheme() === "dark" ? palettes.dark : palettes.light;
+  return useIsDark() ? palettes.dark : palettes.light;
 }
