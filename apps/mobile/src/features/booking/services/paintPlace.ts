@@ -26,6 +26,6 @@ export function paintPlace({ canvas, inked }: Brush, box: PlaceBox, look: Look, 
   canvas.drawRRect(outline, inked({ color: fill, alpha, shader }));
   shader?.dispose();
   if (look === "taken" && shape === "seat")
-    canvas.drawLine(x + side * 0.15, y + side * 0.85, x + side * 0.85, y + side * 0.15, inked(line));
+    canvas.drawLine(x + side * 0.15, y + side * 0.85, x + side * 0.85, y + side * 0.15, inked(faint));
   canvas.drawRRect(outline, inked(look === "taken" ? faint : { ...line, dashed: look === "held" }));
 }
