@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MOTION_MS, radius, sizes, space } from "../../constants/tokens";
 import { themedStyles } from "../../hooks/themedStyles";
 import { useOnTop } from "../../hooks/useOnTop";
+import { useQuestion } from "../feedback/confirm";
 import { OverlayHost } from "../feedback/OverlayHost";
 import { IconButton } from "./IconButton";
 import { AboveKeyboard, ShrinkingScroller } from "./keyboard";
@@ -30,6 +31,8 @@ function OpenSheet({ title, onClose, children, actions }: Omit<SheetProps, "visi
   const { t } = useTranslation("common");
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // react-native-web takes the role from a covered modal, and leaves the rest of its markup.
+  const underDialog = useQuestion(({ asked }) => !!asked) && Platform.OS === "web";
   const [rise] = useState(() => new Animated.Value(sizes.control));
   useEffect(() => {
     const motion = Animated.timing(rise, { toValue: 0, duration: MOTION_MS, useNativeDriver: Platform.OS !== "web" });
@@ -38,7 +41,14 @@ function OpenSheet({ title, onClose, children, actions }: Omit<SheetProps, "visi
   }, [rise]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={underDialog}
+      onRequestClose={onClose}
+    >
       <AboveKeyboard inset={insets.bottom} style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: rise }] }]}>

@@ -11,6 +11,7 @@ export { Divider } from "./Divider";
 export { FactRow } from "./FactRow";
 export { Field } from "./Field";
 export { FormField } from "./FormField";
+export { GrowingField } from "./GrowingField";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";
 export { LinkRow } from "./LinkRow";
