@@ -87,8 +87,10 @@ test("a guest and their manager talk through a dropped connection", async ({ wor
   await expect.poll(async () => (await transcript(guest)).slice(-2)).toEqual(["Lost on the way", "Shows the gap"]);
 
   const picture = sharp({ create: { width: 600, height: 400, channels: 3, background: "#7c3aed" } });
+  await guest.route("**/media", (route) => route.abort(), { times: 1 });
   const [chooser] = await Promise.all([guest.waitForEvent("filechooser"), press(guest, "Send a photo")]);
   await chooser.setFiles({ name: "door.png", mimeType: "image/png", buffer: await picture.png().toBuffer() });
+  await press(guest, "Try again");
   for (const page of [manager, guest])
     await expect(page.locator('img[alt="Photo"][src*="/media/"]')).toBeInViewport({ ratio: 0.9 });
   await screenshot(guest, "thread");
@@ -153,6 +155,7 @@ test("a member copies, reports and blocks from a thread, and deletes an unsent m
 
   await said(page).click();
   await press(page, "Block this person");
+  expect(await audit(page)).toEqual([]);
   await press(page, "Block");
   await expect(page.getByText("Message from someone you blocked").filter({ visible: true })).toBeVisible();
   await expect(said(page)).toHaveCount(0);
@@ -169,6 +172,10 @@ test("a member copies, reports and blocks from a thread, and deletes an unsent m
   await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
   await expect(said(page)).toHaveCount(0);
   line.up = true;
+
+  await ana.call(api.cancelOuting, { params: { id: outing.id } });
+  await page.goto("messages");
+  await expect(page.getByRole("link", { name: /Your manager · Table A1/ })).toContainText("Cancelled");
 });
 
 test("a long thread pages back with few rows mounted, and an empty one catches up", async ({ world, openApp }) => {
@@ -197,17 +204,17 @@ test("a long thread pages back with few rows mounted, and an empty one catches u
     await expect(page.getByText("Line 110", { exact: true })).toBeInViewport();
   }
 
-  await test.step("the reader keeps their place when an earlier page comes", async () => {
+  await test.step("an earlier page that failed is tried again, and the reader keeps their place", async () => {
     await reopen();
-    let answer;
-    await page.route(/before=/, (route) => (answer = () => route.continue()), { times: 1 });
+    await page.route(/before=/, (route) => route.abort());
+    const retry = page.getByRole("button", { name: /^Earlier messages didn't load/ });
     await page.mouse.move(150, 400);
     await expect(async () => {
       await page.mouse.wheel(0, -1500);
-      await expect(page.getByText("Line 61", { exact: true })).toBeInViewport({ timeout: 200 });
-      expect(answer).toBeDefined();
+      await expect(retry).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [50] });
-    await answer();
+    await page.unroute(/before=/);
+    await retry.click();
     await expect(page.getByText("Line 60", { exact: true })).toBeAttached();
     await expect(page.getByText("Line 61", { exact: true })).toBeInViewport();
   });

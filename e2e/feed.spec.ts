@@ -18,6 +18,15 @@ test("a host posts nine photos, and a reader joins from that post", async ({ wor
   const publish = page.getByRole("button", { name: "Publish" });
   const text = page.getByLabel("What's happening?");
   await text.fill("First thoughts");
+  const [picker] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    page.getByRole("button", { name: "Add photos" }).click(),
+  ]);
+  await picker.setFiles({ name: "a.png", mimeType: "image/png", buffer: await plainPicture().png().toBuffer() });
+  await page.getByRole("button", { name: "Photo 1 of 1" }).click();
+  await expect(publish).toBeEnabled();
+  await page.getByRole("button", { name: "Remove photo" }).click();
+  await expect(page.getByText("0/9")).toBeVisible();
   await page.getByRole("button", { name: "Discard draft" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Discard draft" }).click();
   await expect(text).toHaveValue("");

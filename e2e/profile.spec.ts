@@ -35,6 +35,14 @@ test("editing a profile keeps what was typed, retries a failed upload and crops 
   expect(me).toMatchObject({ nickname: "Ana Banana", bio: "House until sunrise", gender: "female", city: "Shanghai" });
   const avatar = await (await fetch(world.url + me.avatarUrl)).arrayBuffer();
   expect(await sharp(avatar).metadata()).toMatchObject({ width: 512, height: 512 });
+
+  await button("Edit profile").click();
+  await button("Remove avatar").click();
+  await expect(button("Remove avatar")).toBeHidden();
+  await page.goBack();
+  await button("Edit profile").click();
+  await button("Discard").click();
+  await expect(button("Remove avatar")).toBeVisible();
 });
 
 test("settings unblock someone, change the language, and sign out leaving nothing behind", async ({

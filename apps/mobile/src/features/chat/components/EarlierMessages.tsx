@@ -17,7 +17,7 @@ export function EarlierMessages({ failed, onLoad }: EarlierMessagesProps) {
 
   // The list ignores scrolling just after a page arrives, so it misses a reader who is at once back at the top.
   const loadIfInSight = useEffectEvent(() =>
-    line.current?.measureInWindow((_x, y, _width, height) => height > 0 && y > 0 && onLoad()),
+    line.current?.measureInWindow((_x, y, _width, height) => !failed && height > 0 && y > 0 && onLoad()),
   );
   useEffect(() => {
     const settling = setTimeout(loadIfInSight, SETTLE_MS);

@@ -54,6 +54,7 @@ export function ThreadRow({ thread, onPress }: ThreadRowProps) {
           <Text variant="caption" color="inkSoft" grow numberOfLines={1}>
             {[dates.night(outing.night), outing.venueName, t("party", { count: outing.partySize })].join(" · ")}
           </Text>
+          {table?.state === "cancelled" && <Badge label={t("ended.cancelled")} />}
           {table?.waiting && table.initiator.id !== me.id && <Badge label={t("waiting")} tone="warning" />}
         </Row>
       )}

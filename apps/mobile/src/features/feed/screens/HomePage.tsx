@@ -44,7 +44,7 @@ export function HomePage() {
                   {next.length > 0 && <NextThings things={next} />}
                   {hotEvents.length > 0 && <HotEvents events={hotEvents} />}
                   <HomeOutings outings={outings} />
-                  {!!posts.data?.length && <SectionHeading title={t("fromHosts")} />}
+                  {(posts.data ? posts.data.length > 0 : posts.isError) && <SectionHeading title={t("fromHosts")} />}
                 </Column>
               }
             />

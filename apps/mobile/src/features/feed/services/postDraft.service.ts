@@ -14,7 +14,7 @@ const EMPTY: PostDraft = { text: "", photos: [], attachment: null };
 
 export const usePostDraft = createUserStore("postDraft", EMPTY);
 
-export type Upload = { progress: number; failure?: string };
+type Upload = { progress: number; failure?: string };
 
 /** By photo key. It is not stored, so after a restart whatever has no `url` is sent again. */
 export const useUploads = create<Record<string, Upload | undefined>>(() => ({}));

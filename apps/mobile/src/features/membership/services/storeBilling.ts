@@ -6,7 +6,7 @@ import { CallError } from "../../../services";
 import { useSession } from "../../../services/api/session";
 import { readStatus, submitPurchase, type Billing, type PurchaseOutcome } from "./Billing";
 
-export type StoreBilling = Billing & {
+type StoreBilling = Billing & {
   /** Delivers what was left unfinished and whatever arrives later, until the returned function is called. */
   watch(): () => void;
   manage(plan: MembershipPlan): Promise<void>;
