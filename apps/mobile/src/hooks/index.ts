@@ -3,6 +3,7 @@ export { useBackButton } from "./useBackButton";
 export { useColors } from "./useColors";
 export { useDates } from "./useDates";
 export { useDraft } from "./useDraft";
+export { useIfOnTop } from "./useIfOnTop";
 export { useLanguage } from "./useLanguage";
 export { useLoaded } from "./useLoaded";
 export { useMe } from "./useMe";
