@@ -1,12 +1,7 @@
 import { api, expect, screenshot, test } from "./support";
+import { button, toProvider } from "./support/outings";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const heading = (page, name) => page.getByRole("heading", { name });
-
-async function toProvider(page, label) {
-  await button(page, label).click();
-  await page.waitForURL(/sandbox/);
-}
 
 const issueCoupon = async (world, { id }, fields) =>
   world.admin.call(api.issueCoupon, {
@@ -104,7 +99,7 @@ test("a joiner sees the terms before paying, and dropping a coupon gives up its 
   const page = await openApp(ben, `checkout?kind=share&outingId=${id}&inviteCode=${inviteCode}`, { locale: "zh-CN" });
 
   await expect(button(page, "支付 ¥200")).toBeEnabled();
-  await expect(page.getByText("由 Ana 承担")).toBeVisible();
+  await expect(page.getByText("由发起人承担")).toBeVisible();
   await expect(page.getByText("每人封顶").locator("../..")).toContainText("¥800");
   await expect(page.getByText("你的预计总花费").locator("../..")).toContainText("¥800");
   await screenshot(page, "checkout-share", { width: 360, height: 1000 });
@@ -116,4 +111,28 @@ test("a joiner sees the terms before paying, and dropping a coupon gives up its 
   await expect(heading(page, "加入成功")).toBeVisible();
   expect(await statesOfOrders(ben)).toEqual(["paid", "failed"]);
   expect((await ben.call(api.listMyCoupons)).items[0].state).toBe("unused");
+});
+
+test("someone who goes back while their order is placed stays there, and can cancel later", async ({
+  world,
+  openApp,
+}) => {
+  const ana = await world.person("Ana");
+  const { outingId } = await holdFirstTable(ana, await world.event());
+  const page = await openApp(ana, `outings/${outingId}`);
+  await button(page, "Pay ¥1,000 deposit").click();
+
+  const placing = new Promise((held) => void page.route("**/orders", held, { times: 1 }));
+  await button(page, "Pay ¥1,000").click();
+  const request = await placing;
+  await page.goBack();
+  await expect(button(page, "Pay ¥1,000 deposit")).toBeVisible();
+  await Promise.all([page.waitForResponse("**/orders"), request.continue()]);
+
+  await button(page, "Pay ¥1,000 deposit").click();
+  await expect(page.getByText("You started paying for this earlier.")).toBeVisible();
+  await toProvider(page, "Pay ¥1,000");
+  await page.locator('button[value="cancelled"]').click();
+  await expect(heading(page, "Payment cancelled")).toBeVisible();
+  expect(await statesOfOrders(ana)).toEqual(["failed"]);
 });

@@ -1,5 +1,6 @@
 import { party } from "../apps/server/src/testing/party";
 import { api, expect, screenshot, test } from "./support";
+import { button, marked, shown } from "./support/outings";
 
 const MENU = [
   { name: "Champagne", category: "Bottles", unitFen: 128_000 },
@@ -8,9 +9,6 @@ const MENU = [
   { name: "Soda", category: "Mixers", unitFen: 3_000 },
 ];
 const API_CALLS = (url) => !url.pathname.startsWith("/app/");
-
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
-const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 
 async function addFromMenu(page, name) {
   await button(page, "Add item").click();
@@ -50,7 +48,7 @@ test("a manager scans a party in, deals with its questions and hands it over", a
     "request",
     (request) => /^http/.test(request.url()) && !request.url().startsWith(world.url) && elsewhere.push(request.url()),
   );
-  await expect(shown(page, "floor-table")).toHaveText([/A1.*party of 3.*Not here yet/, /A2.*Wen/]);
+  await expect(marked(page, "floor-table")).toHaveText([/A1.*Party of 3.*Not here yet/, /A2.*Wen/]);
   await showToCamera(page, pass);
   await button(page, "Scan a pass").click();
   await expect(page.getByText("Table A1 is checked in")).toBeVisible();
@@ -63,31 +61,33 @@ test("a manager scans a party in, deals with its questions and hands it over", a
   await page.goto("floor");
   await add(30_000, 3);
   await guest.goto(`outings/${outing.id}/bill`);
-  await shown(guest, "bill-item").click();
+  await marked(guest, "bill-item").click();
   await button(guest, "Question this item").click();
-  await expect(shown(page, "floor-table").first()).toContainText(/¥900 of ¥3,000.*In at.*1 question/);
+  await expect(marked(page, "floor-table").first()).toContainText(/¥900 of ¥3,000.*In at.*1 question/);
   await screenshot(page, "board");
-  await shown(page, "floor-table").first().click();
-  await shown(page, "bill-item").click();
+  await marked(page, "floor-table").first().click();
+  await marked(page, "bill-item").click();
   await button(page, "Answer").click();
   await button(page, "Checked: it was served").click();
   await button(page, "Send the answer").click();
   await expect(button(guest, "Question this item")).toBeVisible();
 
-  await shown(page, "bill-item").click();
+  await marked(page, "bill-item").click();
   await button(page, "Edit").click();
   await button(page, "Decrease Quantity").click();
   await button(page, "Save the change").click();
   await expect(page.getByText("Fill this in.")).toBeVisible();
   await button(page, "Wrong quantity").click();
   await screenshot(page, "edit", { width: 360 });
+  await page.keyboard.press("Escape");
+  await button(page, "Keep editing").click();
   await button(page, "Save the change").click();
-  await expect(shown(page, "bill-item")).toContainText(/¥600.*Edited/);
-  await shown(page, "bill-item").click();
+  await expect(marked(page, "bill-item")).toContainText(/¥600.*Edited/);
+  await marked(page, "bill-item").click();
   await button(page, "Void").click();
   await button(page, "On the house").click();
   await button(page, "Void this item").click();
-  await expect(shown(page, "bill-item")).toContainText("Voided");
+  await expect(marked(page, "bill-item")).toContainText("Voided");
   expect((await bill()).subtotalFen).toBe(0);
 
   await button(page, "Hand over").click();
@@ -110,14 +110,14 @@ test("a manager's night through a loss of signal, a restart and a lost reply", a
   await context.route(/socket\.io/, (route) => route.abort());
   await page.goto(`floor/${outing.id}`);
   await button(page, "Check in").click();
-  await expect(shown(page, "floor-table")).toContainText("In at");
+  await expect(marked(page, "floor-table")).toContainText("In at");
   await expect.poll(() => page.evaluate(() => localStorage.getItem("answers"))).toMatch(/Fruit platter/);
 
   const loseSignal = () => context.route(API_CALLS, (route) => route.abort());
   await loseSignal();
   await addFromMenu(page, "Champagne");
   await addFromMenu(page, "Soda");
-  await expect(shown(page, "unsent-item")).toHaveText([/Champagne.*Unsent/, /Soda.*Unsent/]);
+  await expect(marked(page, "unsent-item")).toHaveText([/Champagne.*Unsent/, /Soda.*Unsent/]);
   await page.reload();
   await button(page, "Add item").click();
   await screenshot(page, "menu", { colorScheme: "dark" });
@@ -125,7 +125,7 @@ test("a manager's night through a loss of signal, a restart and a lost reply", a
   await button(page, "Increase Quantity").click();
   await button(page, "Add · ¥3,360").click();
   await button(page, "Yes, ¥3,360").click();
-  await expect(shown(page, "unsent-item")).toHaveCount(3);
+  await expect(marked(page, "unsent-item")).toHaveCount(3);
   await screenshot(page, "unsent", { colorScheme: "dark" });
   expect(await names()).toEqual([]);
 
@@ -137,13 +137,18 @@ test("a manager's night through a loss of signal, a restart and a lost reply", a
   };
   await context.route("**/bill/items", loseReply, { times: 1 });
   await context.unroute(API_CALLS);
-  await expect(shown(page, "unsent-item")).toHaveCount(0, { timeout: 20_000 });
+  await expect(marked(page, "unsent-item")).toHaveCount(0, { timeout: 20_000 });
   expect(lostReplies).toBe(1);
   expect(await names()).toEqual(["Champagne", "Soda", "Single malt, 12 years"]);
 
   // The bill closes while an item waits, and the manager's sign-in runs out meanwhile.
   await loseSignal();
   await addFromMenu(page, "Fruit platter");
+  await addFromMenu(page, "Soda");
+  await page.goto("settings");
+  await button(page, /^Sign out/).click();
+  await expect(page.getByRole("dialog")).toContainText("2 items aren't on their bills yet.");
+  await button(page, "Cancel").click();
   await world.advanceTo(event.endsAt);
   await request();
   await context.clearCookies();
@@ -154,12 +159,31 @@ test("a manager's night through a loss of signal, a restart and a lost reply", a
   await context.request.post(api.verifyCode.path, { data: { phone: manager.phone, code, useCookie: true } });
   await page.goto(`floor/${outing.id}`);
 
-  await expect(shown(page, "unsent-item")).toContainText(/Fruit platter.*Refused.*This bill is closed/);
+  const unsent = marked(page, "unsent-item");
+  await expect(unsent).toHaveText([/Fruit platter.*Refused.*This bill is closed/, /Soda.*Refused/]);
+  const secondTry = page.waitForResponse("**/bill/items");
+  await button(unsent.last(), "Send again").click();
+  expect((await secondTry).status()).toBe(409);
+  await button(unsent.last(), "Discard").click();
+  await button(page.getByRole("dialog"), "Discard").click();
+  await expect(unsent).toHaveText([/Fruit platter/]);
   await screenshot(page, "refused");
   await button(page, "Reopen bill").click();
   await button(page, "Items were waiting for signal").click();
   await button(page.getByRole("dialog"), "Reopen bill").click();
-  await expect(shown(page, "bill-item")).toHaveCount(4);
-  await expect(shown(page, "unsent-item")).toHaveCount(0);
+  await expect(marked(page, "bill-item")).toHaveCount(4);
+  await expect(marked(page, "unsent-item")).toHaveCount(0);
   expect(await names()).toEqual(["Champagne", "Soda", "Single malt, 12 years", "Fruit platter"]);
+});
+
+test("a manager takes a table that locked outside working hours", async ({ world, openApp }) => {
+  const inHours = async (hours) => new Date((await world.now()) + hours * 3_600_000).toISOString().slice(11, 16);
+  const venue = await world.venue({ timeZone: "UTC", workingHours: { from: await inHours(2), to: await inHours(4) } });
+  const { manager, outing, read } = await party(world, { venueId: venue.id });
+  const page = await openApp(manager, `floor/${outing.id}`);
+  await expect(shown(page, "No manager yet")).toBeVisible();
+  await button(page, "Take this table").click();
+  await expect(button(page, /^Message the party/)).toBeVisible();
+  await expect(button(page, "Take this table")).toBeHidden();
+  expect((await read()).booking.manager.id).toBe(manager.id);
 });

@@ -22,6 +22,15 @@ test("check 2: start outing", async ({ world, openApp }) => {
   await expect(page.getByRole("switch", { name: "Public outing" })).toBeDisabled();
   await screenshot(page, "outing-plan");
 
+  // Friends are bound by the terms that they join on, so those can be set before there is a table.
+  await button(page, /^Split terms/).click();
+  await page.getByRole("switch", { name: "Share the deposit" }).click();
+  await page.getByRole("textbox", { name: "Cap per guest" }).fill("1,200");
+  await button(page, "Save split").click();
+  await expect(button(page, "Save split")).toBeHidden();
+  await page.goBack();
+  await expect(button(page, /^Split terms/)).toContainText("Deposit shared · at most ¥1,200 a guest");
+
   const [{ id }] = (await ana.call(api.listMyOutings)).items;
   await ana.call(api.holdTable, { params: { id: event.tables[1].id }, body: { outingId: id } });
   await expect(button(page, "Pay ¥1,500 deposit")).toBeVisible();
@@ -47,7 +56,7 @@ test("check 6: shared table join", async ({ world, openApp }) => {
   const outing = await publishOuting(world, await world.person("Ana"), event.tables[0], body);
   const page = await openApp(await world.person("Ben"), `outings/${outing.id}`);
 
-  await expect(shown(page, "Evenly; Ana carries the deposit")).toBeVisible();
+  await expect(shown(page, "Paid by the initiator")).toBeVisible();
   await expect(shown(page, "Likely total for your night: ¥500 – ¥800")).toBeVisible();
   await screenshot(page, "outing-visitor");
   await button(page, "Pay ¥250 share and join").click();
@@ -71,12 +80,12 @@ test("leaving, removing and cancelling each say first what comes back", async ({
 
   await button(bens, "Leave outing").click();
   await expect(bens.getByRole("dialog")).toContainText("Your ¥250 share comes back");
-  await bens.getByRole("button", { name: "Leave", exact: true }).click();
+  await button(bens, "Leave").click();
   await expect(shown(anas, "Who's going · 3/4")).toBeVisible();
 
   await button(anas, "Remove Cai").click();
   await expect(anas.getByRole("dialog")).toContainText("Their ¥250 share is refunded");
-  await anas.getByRole("button", { name: "Remove", exact: true }).click();
+  await button(anas, "Remove").click();
   await expect(shown(anas, "Who's going · 2/4")).toBeVisible();
 
   await world.advanceTo(outing.booking.cutOffAt);
@@ -87,6 +96,9 @@ test("leaving, removing and cancelling each say first what comes back", async ({
   await screenshot(anas, "outing-cancel");
   await sheet.getByRole("button", { name: "Cancel outing" }).click();
   await expect(shown(anas, "This outing was cancelled")).toBeVisible();
+  await button(anas, "Refunds").click();
+  await expect(shown(anas, "The venue kept the ¥1,000 deposit.")).toBeVisible();
+  await expect(shown(anas, "¥250 to Dee")).toBeVisible();
 });
 
 test("an invite leads to a private outing and a free join, until it is reset", async ({ world, openApp }) => {
@@ -96,7 +108,7 @@ test("an invite leads to a private outing and a free join, until it is reset", a
   const page = await openApp(await world.person("阿美"), `/i/${outing.inviteCode}`, { locale: "zh-CN", width: 360 });
   await screenshot(page, "invite-landing-zh");
   await page.getByRole("link", { name: "在浏览器中继续" }).click();
-  await page.getByRole("button", { name: "加入", exact: true }).click();
+  await button(page, "加入").click();
   await expect(shown(page, "阿美（我）")).toBeVisible();
   await screenshot(page, "outing-zh", { colorScheme: "dark" });
 

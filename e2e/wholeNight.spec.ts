@@ -68,7 +68,7 @@ test("a whole night out, from signing in to a settled bill", async ({ world, ope
 
   await test.step("the manager adds an item, which both see at once", async () => {
     await world.advanceTo(event.startsAt);
-    for (const page of [ana, ben]) await page.getByRole("button", { name: "Bill", exact: true }).click();
+    for (const page of [ana, ben]) await button(page, "Bill").click();
     const mia = await openApp(manager, `floor/${outingId}`);
     await button(mia, "Add item").click();
     await mia.getByRole("textbox", { name: "Item", exact: true }).fill("Champagne");

@@ -6,6 +6,7 @@ import { Banner, toast } from "../../../components/feedback";
 import { Button, CheckRow, Column, FactRow, SectionHeading, Sheet, Text } from "../../../components/ui";
 import { useDates, useMe, useWrite } from "../../../hooks";
 import { useNames } from "../hooks/useNames";
+import { closeUnlessEdited } from "../services/closeUnlessEdited";
 import { amountOf, isSameSet, withChoice, withItem } from "../services/figures";
 import { NightCost } from "./NightCost";
 
@@ -30,8 +31,10 @@ export function ItemSheet({ bill, item, onClose }: ItemSheetProps) {
   const live = bill.state === "live";
   const canAssign = live && bill.viewer.role === "initiator";
   const canClaim = live && bill.viewer.role === "member" && !item.forUserIds.includes(me.id);
-  const preview = withItem(bill, { ...item, forUserIds: canClaim ? [...chosen, me.id] : chosen });
+  const claimed = { forUserIds: [...chosen, me.id], claimedBy: [me.id] };
+  const preview = withItem(bill, { ...item, ...(canClaim ? claimed : { forUserIds: chosen }) });
   const myNight = ({ split }: Bill) => formatYuan(split.find(({ userId }) => userId === me.id)?.nightCostFen ?? 0);
+  const edited = canAssign && !isSameSet(chosen, item.forUserIds);
   const asked = item.questionedBy.includes(me.id);
 
   const actions = (
@@ -53,7 +56,7 @@ export function ItemSheet({ bill, item, onClose }: ItemSheetProps) {
         <Button
           needsNetwork
           label={t("common:save")}
-          disabled={isSameSet(chosen, item.forUserIds)}
+          disabled={!edited}
           busy={assign.isPending}
           onPress={() => assign.send({ params, body: { userIds: chosen } })}
         />
@@ -62,7 +65,7 @@ export function ItemSheet({ bill, item, onClose }: ItemSheetProps) {
   );
 
   return (
-    <Sheet visible title={item.name} onClose={onClose} actions={actions}>
+    <Sheet visible title={item.name} onClose={() => closeUnlessEdited(edited, onClose)} actions={actions}>
       <FactRow
         strong
         label={`${item.qty} × ${formatYuan(item.unitFen)}`}
@@ -93,10 +96,8 @@ export function ItemSheet({ bill, item, onClose }: ItemSheetProps) {
       )}
       {canClaim && (
         <Banner
-          message={t(item.forUserIds.length > 0 ? "item.claimShared" : "item.claimAlone", {
-            from: myNight(bill),
-            to: myNight(preview),
-          })}
+          title={t("item.claimCost", { from: myNight(bill), to: myNight(preview) })}
+          message={t(item.forUserIds.length > 0 ? "item.claimShared" : "item.claimAlone")}
         />
       )}
     </Sheet>

@@ -2,6 +2,7 @@ import type { Bill } from "@nightlife/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { go } from "../../../navigation";
+import { isClosed } from "../services/figures";
 import { ItemList } from "./ItemList";
 import { ItemSheet } from "./ItemSheet";
 
@@ -13,7 +14,11 @@ export function MemberItems({ bill }: { bill: Bill }) {
   const toStaffMode = () => go.to("FloorTable", { outingId: bill.outingId });
   return (
     <>
-      <ItemList bill={bill} empty={t("item.none")} onPress={bill.viewer.role === "manager" ? toStaffMode : setOpenId} />
+      <ItemList
+        bill={bill}
+        empty={t(isClosed(bill) ? "item.noneAtAll" : "item.none")}
+        onPress={bill.viewer.role === "manager" ? toStaffMode : setOpenId}
+      />
       {open && <ItemSheet key={open.id} bill={bill} item={open} onClose={() => setOpenId(undefined)} />}
     </>
   );

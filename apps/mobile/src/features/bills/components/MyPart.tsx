@@ -12,6 +12,9 @@ export function MyPart({ bill }: { bill: Bill }) {
 
   const closed = isClosed(bill);
   const note = t("part.note", { night: formatYuan(mine.nightCostFen), paid: formatYuan(paidSoFar(mine)) });
+  const waitsForOthers = bill.state === "settling" && bill.viewer.role === "initiator";
+  if (mine.refundFen > 0 && waitsForOthers)
+    return <Headline label={t("part.backLater")} fen={mine.refundFen} note={note} color="success" />;
   if (mine.refundFen > 0)
     return (
       <Headline label={t(closed ? "part.back" : "part.backSoFar")} fen={mine.refundFen} note={note} color="success" />

@@ -1,10 +1,9 @@
 import { formatYuan, type Bill } from "@nightlife/contract";
 import { useTranslation } from "react-i18next";
-import { Badge, Column, Row, SectionHeading } from "../../../components/ui";
+import { Column, Row, SectionHeading } from "../../../components/ui";
 import { RowLabel } from "../../../components/ui/RowLabel";
+import { RefundBadge } from "../../checkout/components/RefundBadge";
 import { useNames } from "../hooks/useNames";
-
-const TONES = { pending: "accent", delayed: "warning", done: "success" } as const;
 
 export function RefundList({ bill }: { bill: Bill }) {
   const { t } = useTranslation("bills");
@@ -22,7 +21,7 @@ export function RefundList({ bill }: { bill: Bill }) {
             })}
             detail={state === "delayed" ? t("refund.delayedDetail") : undefined}
           />
-          <Badge tone={TONES[state]} label={t(`refund.${state}`)} />
+          <RefundBadge state={state} />
         </Row>
       ))}
     </Column>

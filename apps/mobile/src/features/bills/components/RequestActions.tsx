@@ -2,7 +2,7 @@ import { api, formatYuan, type PaymentRequest } from "@nightlife/contract";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/ui";
-import { useDates, useMe, useRead, useWrite } from "../../../hooks";
+import { useDates, useIfOnTop, useMe, useRead, useWrite } from "../../../hooks";
 import { go } from "../../../navigation";
 import { setCached } from "../../../services";
 import { useNames } from "../hooks/useNames";
@@ -12,6 +12,7 @@ import { shareReceipt } from "../services/receipt.service";
 export function RequestActions({ request }: { request: PaymentRequest }) {
   const { t } = useTranslation("bills");
   const dates = useDates();
+  const ifOnTop = useIfOnTop();
   const paidNote = usePaidNote();
   const { id, event, agreedAmountFen, outingId } = request;
   const isMine = useMe().id === request.payerId;
@@ -22,7 +23,7 @@ export function RequestActions({ request }: { request: PaymentRequest }) {
     refreshes: [api.getRequest, api.getBill, api.listMyRequests],
     onSuccess: (lowered) => {
       setCached(api.getRequest, { params: { id } }, lowered);
-      if (lowered.state === "open") pay();
+      if (lowered.state === "open") ifOnTop(pay);
     },
   });
 

@@ -2,7 +2,6 @@ import { formatYuan, type PaymentRequest } from "@nightlife/contract";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Card, Column, Row, Text } from "../../../components/ui";
-import { RowLabel } from "../../../components/ui/RowLabel";
 import { go } from "../../../navigation";
 import { usePaidNote } from "../hooks/usePaidNote";
 import { RequestBadge } from "./RequestBadge";
@@ -15,12 +14,21 @@ export function RequestCard({ request, title, leading, children }: RequestCardPr
     <Card testID="request" onPress={() => go.to("PayRequest", { requestId: request.id })}>
       <Row gap="md">
         {leading}
-        <RowLabel label={title} detail={paidNote(request)} />
-        <Column gap="xs" align="flex-end" style={styles.figures}>
-          <Text bold tabular>
-            {formatYuan(request.amountFen)}
-          </Text>
-          <RequestBadge request={request} />
+        <Column gap="xs" grow>
+          <Row gap="md" align="flex-start">
+            <Text grow numberOfLines={2}>
+              {title}
+            </Text>
+            <Text bold tabular style={styles.amount}>
+              {formatYuan(request.amountFen)}
+            </Text>
+          </Row>
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="caption" color="inkSoft">
+              {paidNote(request)}
+            </Text>
+            <RequestBadge request={request} />
+          </Row>
         </Column>
       </Row>
       {children}
@@ -28,4 +36,4 @@ export function RequestCard({ request, title, leading, children }: RequestCardPr
   );
 }
 
-const styles = StyleSheet.create({ figures: { flexShrink: 0 } });
+const styles = StyleSheet.create({ amount: { flexShrink: 0 } });

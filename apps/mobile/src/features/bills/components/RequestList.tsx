@@ -4,6 +4,7 @@ import { toast } from "../../../components/feedback";
 import { Button, Column, Portrait, Row, SectionHeading } from "../../../components/ui";
 import { useMe, useServerNow, useWrite } from "../../../hooks";
 import { go } from "../../../navigation";
+import { useFirstFew } from "../../outings/hooks/useFirstFew";
 import { useNames } from "../hooks/useNames";
 import { RequestCard } from "./RequestCard";
 
@@ -37,27 +38,30 @@ function ChaseButtons({ request }: { request: PaymentRequest }) {
   );
 }
 
-/** Who has paid. Open requests come first. */
+/** Who has paid. Open requests come first, and the viewer's before others'. */
 export function RequestList({ bill: { requests, split, viewer } }: { bill: Bill }) {
   const { t } = useTranslation("bills");
   const me = useMe();
   const { nameOf } = useNames();
   const open = requests.filter(({ state }) => state === "open");
+  const rankOf = ({ state, payerId }: PaymentRequest) => 2 * Number(state !== "open") + Number(payerId !== me.id);
+  const [shown, more] = useFirstFew([...requests].sort((a, b) => rankOf(a) - rankOf(b)));
   return (
     <Column>
       <SectionHeading title={t("settling.heading", { paid: split.length - open.length, total: split.length })} />
-      {[...open, ...requests.filter(({ state }) => state !== "open")].map((request) => (
+      {shown.map((request) => (
         <RequestCard
           key={request.id}
           request={request}
           title={nameOf(request.payer)}
-          leading={<Portrait person={request.payer} />}
+          leading={<Portrait person={request.payer} size="small" />}
         >
           {request.state === "open" && request.payerId !== me.id && viewer.role === "initiator" && (
             <ChaseButtons request={request} />
           )}
         </RequestCard>
       ))}
+      {more}
     </Column>
   );
 }

@@ -25,6 +25,7 @@ export function RequestPreview({ bill, onClose }: RequestPreviewProps) {
     onError: () => haptics.refusal(),
   });
   const failure = request.error?.code === "bill_changed" && changed ? undefined : request.error?.message;
+  const questioned = bill.items.filter(({ questionedBy }) => questionedBy.length > 0).length;
   const amount = formatYuan(sumFen(bill.split.map(({ requestFen }) => requestFen)));
 
   const action = changed ? (
@@ -49,10 +50,11 @@ export function RequestPreview({ bill, onClose }: RequestPreviewProps) {
     <Sheet visible title={t("preview.title")} onClose={onClose} actions={action}>
       {changed && <Banner tone="warning" message={t("preview.changed")} />}
       <Banner tone="danger" message={failure} />
-      <PartList bill={bill} />
       <Text variant="caption" color="inkSoft">
         {t("preview.detail")}
       </Text>
+      {questioned > 0 && <Banner tone="warning" message={t("preview.questioned", { count: questioned })} />}
+      <PartList showAgreed bill={bill} />
     </Sheet>
   );
 }

@@ -14,7 +14,7 @@ export function SpendMeter({ subtotalFen, minSpendFen }: SpendMeterProps) {
         value={met ? 1 : subtotalFen / minSpendFen}
         color={met ? "success" : "accent"}
       />
-      <Row justify="space-between" align="flex-start">
+      <Row wrap gap="xs" justify="space-between">
         <Text variant="caption" color="inkSoft" tabular>
           {t("minimum.spent", { spent: formatYuan(subtotalFen), minimum: formatYuan(minSpendFen) })}
         </Text>

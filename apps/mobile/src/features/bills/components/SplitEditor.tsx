@@ -1,12 +1,10 @@
-import { api, describeIssue, formatYuan, plainYuan, typedYuan, type Bill } from "@nightlife/contract";
+import type { Bill } from "@nightlife/contract";
 import { useTranslation } from "react-i18next";
-import { Banner, toast } from "../../../components/feedback";
+import { Banner } from "../../../components/feedback";
 import {
   AmountField,
   Button,
-  CheckRow,
   Column,
-  Divider,
   FactRow,
   PageFrame,
   Row,
@@ -14,64 +12,28 @@ import {
   SwitchRow,
   Text,
 } from "../../../components/ui";
-import { useDraft, useLanguage, useWrite } from "../../../hooks";
-import { useNames } from "../hooks/useNames";
-import { choiceOf, isSameSet, withChoice, withTerms } from "../services/figures";
-import { rereadBill } from "../services/liveBill.service";
+import { useSplitDraft } from "../hooks/useSplitDraft";
 import { MemberItems } from "./MemberItems";
-import { NightCost } from "./NightCost";
-import { PersonRow } from "./PersonRow";
-
-type Draft = { shareDeposit?: boolean; leftOut?: string[]; cap?: string };
+import { WholeNights } from "./WholeNights";
 
 export function SplitEditor({ bill }: { bill: Bill }) {
-  const { t } = useTranslation(["bills", "common"]);
-  const language = useLanguage();
-  const { nameOf } = useNames();
-  const [draft, saveDraft, discard] = useDraft<Draft>(`split:${bill.outingId}`, {});
-  const save = useWrite(api.changeOuting, {
-    refreshes: [api.getOuting],
-    onSuccess: async () => {
-      await rereadBill(bill.outingId);
-      discard();
-      toast.show(t("split.saved"));
-    },
-  });
-  const change = (changes: Draft) => {
-    save.reset();
-    saveDraft((current) => ({ ...current, ...changes }));
-  };
+  const { t } = useTranslation("bills");
+  const draft = useSplitDraft(bill);
+  const { canChange, canCap, preview, change } = draft;
+  const depositDetail = t(preview.shareDeposit ? "split.depositOn" : "split.depositOff");
 
-  const canChange = bill.viewer.canChangeSplit;
-  const canCap = canChange || (bill.viewer.role === "initiator" && bill.state === "settling");
-  const saved = choiceOf(bill);
-  const cap = (canCap ? draft.cap : undefined) ?? (saved.capFen === null ? "" : plainYuan(saved.capFen));
-  const typedCap = cap.trim() === "" ? undefined : typedYuan.safeParse(cap);
-  const [capIssue] = typedCap?.error?.issues ?? [];
-  const { shareDeposit = saved.shareDeposit, leftOut = saved.leftOut } = canChange ? draft : {};
-  const capFen = capIssue ? saved.capFen : (typedCap?.data ?? null);
-
-  const preview = withTerms(bill, { shareDeposit, leftOut, capFen });
-  const stillLeftOut = choiceOf(preview).leftOut;
-  const body = {
-    ...(shareDeposit !== saved.shareDeposit && { shareDeposit }),
-    ...(capFen !== saved.capFen && { capFen }),
-    ...(!isSameSet(stillLeftOut, saved.leftOut) && { leftOut: stillLeftOut }),
-  };
-  const capRefusal = save.error?.field === "capFen" ? save.error.message : undefined;
-
-  const actions = Object.keys(body).length > 0 && (
+  const actions = draft.edited && (
     <>
-      <Banner tone="danger" message={capRefusal ? undefined : save.error?.message} />
+      <Banner tone="danger" message={draft.failure} />
       <Row>
-        <Button grow variant="outlined" label={t("split.undo")} onPress={discard} />
+        <Button grow variant="outlined" label={t("split.undo")} onPress={draft.undo} />
         <Button
           grow
           needsNetwork
           label={t("split.save")}
-          disabled={!!capIssue}
-          busy={save.isPending}
-          onPress={() => save.mutate({ params: { id: bill.outingId }, body })}
+          disabled={!draft.valid}
+          busy={draft.busy}
+          onPress={draft.save}
         />
       </Row>
     </>
@@ -80,49 +42,18 @@ export function SplitEditor({ bill }: { bill: Bill }) {
   return (
     <PageFrame actions={actions}>
       {!canChange && <Banner message={t(canCap ? "split.capOnly" : "split.readOnly")} />}
-      <Column gap="none">
-        <SectionHeading title={t("split.wholeNight")} />
-        <Text variant="caption" color="inkSoft">
-          {t(canChange ? "split.wholeNightHint" : "split.wholeNightDetail")}
-        </Text>
-        {preview.split.map(({ userId, person, nightCostFen, partFen, agreedPartFen, leftOut: isLeftOut }, index) => {
-          const cost = <NightCost fen={nightCostFen} wasFen={bill.split[index]?.nightCostFen} />;
-          const notes = [
-            index === 0 && t("split.initiator"),
-            isLeftOut && t("split.leftOut"),
-            partFen > (agreedPartFen ?? Infinity) && t("split.aboveAgreed", { amount: formatYuan(agreedPartFen ?? 0) }),
-          ];
-          const detail = notes.filter(Boolean).join(" · ");
-          return canChange && index > 0 ? (
-            <CheckRow
-              key={userId}
-              label={nameOf(person)}
-              detail={detail}
-              checked={!isLeftOut}
-              onChange={(checked) => change({ leftOut: withChoice(leftOut, userId, !checked) })}
-              trailing={cost}
-            />
-          ) : (
-            <PersonRow key={userId} person={person} detail={detail}>
-              {cost}
-            </PersonRow>
-          );
-        })}
-      </Column>
-      <FactRow strong label={t("working.total")} fen={preview.totalFen} />
-      <Divider />
       {canChange ? (
         <SwitchRow
           label={t("split.shareDeposit")}
-          detail={t(shareDeposit ? "split.depositOn" : "split.depositOff")}
-          value={shareDeposit}
-          onChange={(value) => change({ shareDeposit: value })}
+          detail={depositDetail}
+          value={preview.shareDeposit}
+          onChange={(shareDeposit) => change({ shareDeposit })}
         />
       ) : (
         <FactRow
           label={t("split.deposit")}
-          detail={t(shareDeposit ? "split.depositOn" : "split.depositOff")}
-          fen={bill.depositFen}
+          detail={depositDetail}
+          fen={bill.tableLabel ? bill.depositFen : undefined}
         />
       )}
       {canCap ? (
@@ -130,22 +61,33 @@ export function SplitEditor({ bill }: { bill: Bill }) {
           label={t("split.cap")}
           placeholder={t("split.noCap")}
           hint={t("split.capHint")}
-          error={capIssue ? describeIssue(capIssue, language) : capRefusal}
-          value={cap}
-          onChangeText={(typed) => change({ cap: typed })}
+          error={draft.capError}
+          value={draft.cap}
+          onChangeText={(cap) => change({ cap })}
         />
       ) : (
-        <FactRow label={t("split.cap")} fen={capFen ?? undefined} value={t("split.noCap")} />
+        <FactRow label={t("split.cap")} fen={bill.capFen ?? undefined} value={t("split.noCap")} />
       )}
-      <Column gap="xs">
-        <SectionHeading title={t("split.byItem")} />
-        {canChange && bill.items.length > 0 && (
-          <Text variant="caption" color="inkSoft">
-            {t("split.byItemHint")}
-          </Text>
-        )}
-        <MemberItems bill={preview} />
-      </Column>
+      {bill.tableLabel ? (
+        <WholeNights
+          bill={bill}
+          preview={preview}
+          onLeaveOut={canChange ? (leftOut) => change({ leftOut }) : undefined}
+        />
+      ) : (
+        canChange && <Banner message={t("split.noTable")} />
+      )}
+      {bill.items.length > 0 && (
+        <Column gap="xs">
+          <SectionHeading title={t("split.byItem")} />
+          {canChange && (
+            <Text variant="caption" color="inkSoft">
+              {t("split.byItemHint")}
+            </Text>
+          )}
+          <MemberItems bill={preview} />
+        </Column>
+      )}
     </PageFrame>
   );
 }

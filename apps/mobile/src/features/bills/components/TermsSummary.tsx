@@ -5,11 +5,11 @@ import { LinkRow } from "../../../components/ui";
 import { go } from "../../../navigation";
 
 export function TermsSummary({ bill }: { bill: Bill }) {
-  const { t } = useTranslation("bills");
+  const { t } = useTranslation(["bills", "outings"]);
   const terms = [
-    t(bill.items.some(({ forUserIds }) => forUserIds.length > 0) ? "terms.byItem" : "terms.even"),
-    t(bill.shareDeposit ? "terms.depositShared" : "terms.depositOnInitiator"),
-    bill.capFen !== null && t("terms.cap", { amount: formatYuan(bill.capFen) }),
+    t(bill.shareDeposit ? "outings:terms.depositShared" : "outings:terms.depositOnInitiator"),
+    bill.items.some(({ forUserIds }) => forUserIds.length > 0) && t("terms.byItem"),
+    bill.capFen !== null && t("outings:terms.cap", { amount: formatYuan(bill.capFen) }),
   ];
   return (
     <LinkRow

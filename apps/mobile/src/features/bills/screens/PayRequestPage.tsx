@@ -14,7 +14,7 @@ import { usePaidNote } from "../hooks/usePaidNote";
 import { explainPart, explainTotals } from "../services/explainRequest";
 
 function RequestDetails({ request }: { request: PaymentRequest }) {
-  const { t } = useTranslation("bills");
+  const { t } = useTranslation(["bills", "outings"]);
   const dates = useDates();
   const paidNote = usePaidNote();
   const { working, event, outingId, agreedAmountFen } = request;
@@ -24,7 +24,7 @@ function RequestDetails({ request }: { request: PaymentRequest }) {
   const details = {
     common: t("request.commonDetail"),
     depositSlice: t("request.depositDetail"),
-    cap: t("terms.cap", { amount: formatYuan(working.capFen ?? 0) }),
+    cap: t("outings:terms.cap", { amount: formatYuan(working.capFen ?? 0) }),
     rest: t("request.restDetail"),
   };
 
@@ -46,7 +46,7 @@ function RequestDetails({ request }: { request: PaymentRequest }) {
       )}
       <Card>
         <SectionHeading title={whose} />
-        <WorkingLines lines={explainPart(working)} details={details} />
+        <WorkingLines lines={explainPart(working, request.resolution)} details={details} />
       </Card>
       <Card>
         <SectionHeading title={t("request.table", { size: working.memberCount })} />

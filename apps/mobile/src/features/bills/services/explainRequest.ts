@@ -1,4 +1,4 @@
-import type { Working } from "@nightlife/contract";
+import type { PaymentRequest, Working } from "@nightlife/contract";
 import type { billsWords } from "../words";
 
 type Wording = keyof (typeof billsWords)["en"]["working"];
@@ -23,9 +23,10 @@ export function explainTotals(totals: Totals & Pick<Working, "dueFen">): Working
 }
 
 /** From what one member consumed to what they are asked for. Each line is a difference of the server's own figures. */
-export function explainPart(working: Working): WorkingLine[] {
+export function explainPart(working: Working, resolution?: PaymentRequest["resolution"]): WorkingLine[] {
   const { ownItemsFen, commonFen, proportionalFen, partFen, capFen, isInitiator, requestFen, refundFen } = working;
   const cappedFen = isInitiator ? proportionalFen : Math.min(proportionalFen, capFen ?? Infinity);
+  const wasPaid = resolution === "online" || resolution === "venue";
   const credits = [
     ...step("ownDeposit", -working.depositCreditFen),
     ...step(working.paidFen > 0 ? "paid" : "refunded", -working.paidFen),
@@ -37,6 +38,6 @@ export function explainPart(working: Working): WorkingLine[] {
     ...step("cap", cappedFen - proportionalFen),
     ...step(isInitiator ? "rest" : "agreed", partFen - cappedFen),
     ...(credits.length > 0 ? [sum("part", partFen), ...credits] : []),
-    refundFen > 0 ? sum("back", -refundFen) : sum("toPay", requestFen),
+    refundFen > 0 ? sum("back", -refundFen) : sum(wasPaid ? "paidNow" : "toPay", requestFen),
   ];
 }

@@ -1,6 +1,6 @@
 import { splitBill, type Bill, type BillItem, type ItemFields } from "@nightlife/contract";
 
-export type BillLine = Bill["split"][number];
+type BillLine = Bill["split"][number];
 export type SplitChoice = { shareDeposit: boolean; capFen: number | null; leftOut: string[] };
 
 export const amountOf = ({ qty, unitFen }: ItemFields) => qty * unitFen;
@@ -9,6 +9,14 @@ export const amountOf = ({ qty, unitFen }: ItemFields) => qty * unitFen;
 export const paidSoFar = (line: BillLine) => line.nightCostFen - line.requestFen + line.refundFen;
 
 export const isClosed = ({ state }: Bill) => state === "settling" || state === "settled";
+
+/** Cancelled, or a no-show, which is settled with no requests: at most the deposit was kept. */
+export const isCalledOff = ({ state, requests }: Bill) =>
+  state === "cancelled" || (state === "settled" && requests.length === 0);
+
+/** The agreed part of a guest who is asked for more, and so may choose it. */
+export const lowerAgreedFen = ({ partFen, agreedPartFen }: BillLine) =>
+  agreedPartFen !== null && partFen > agreedPartFen ? agreedPartFen : undefined;
 
 export const choiceOf = ({ shareDeposit, capFen, split }: Bill): SplitChoice => ({
   shareDeposit,

@@ -6,9 +6,9 @@ import { Placard, QueryFrame } from "../../../components/feedback";
 import { Button, PageFrame } from "../../../components/ui";
 import { useSocketEvent } from "../../../hooks";
 import { go } from "../../../navigation";
+import { useBackToMap } from "../hooks/useBackToMap";
 import { useHasPassed } from "../hooks/useHasPassed";
 import { usePricing } from "../hooks/usePricing";
-import { backToMap } from "../services/backToMap";
 import { isPickedOnMap } from "../services/purchases";
 import { CheckoutForm } from "./CheckoutForm";
 
@@ -20,6 +20,7 @@ type CheckoutFlowProps = { purchase: Purchase; couponId?: string };
 export function CheckoutFlow({ purchase, couponId }: CheckoutFlowProps) {
   const { t } = useTranslation(["checkout", "common"]);
   const pricing = usePricing(purchase, couponId);
+  const backToMap = useBackToMap(purchase);
   const { quote, plain } = pricing;
   const lapsed = useHasPassed(quote?.heldUntil);
   const refusal = plain.error?.isRefusal ? plain.error : null;
@@ -27,7 +28,7 @@ export function CheckoutFlow({ purchase, couponId }: CheckoutFlowProps) {
 
   if (isPickedOnMap(purchase) && (refusal ? LOST_HOLD.includes(refusal.code) : lapsed)) {
     const onward = quote ? (
-      <Button label={t("expired.toMap")} onPress={() => backToMap(purchase, quote)} />
+      <Button label={t("expired.toMap")} onPress={() => backToMap(quote)} />
     ) : (
       <Button label={t("common:back")} onPress={go.back} />
     );

@@ -1,10 +1,8 @@
 import { api, formatYuan, type Purchase, type Quote } from "@nightlife/contract";
-import { NavigationContext } from "@react-navigation/native";
-import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, QueryFrame } from "../../../components/feedback";
-import { Button, PageFrame } from "../../../components/ui";
-import { useOnline, useRead, useSocketEvent } from "../../../hooks";
+import { Button, Card, PageFrame, SectionHeading, Text } from "../../../components/ui";
+import { useOnline, useOnTop, useRead, useSocketEvent } from "../../../hooks";
 import { go } from "../../../navigation";
 import { usePay } from "../hooks/usePay";
 import type { Pricing } from "../hooks/usePricing";
@@ -12,14 +10,14 @@ import { CouponPicker } from "./CouponPicker";
 import { CutOffNote } from "./CutOffNote";
 import { HoldCard } from "./HoldCard";
 import { PricedLines } from "./PricedLines";
-import { ShareTerms } from "./ShareTerms";
+import { SplitTerms } from "./SplitTerms";
 
 type CheckoutFormProps = { purchase: Purchase; quote: Quote; pricing: Pricing; heldUntil: string | null };
 
 export function CheckoutForm({ purchase, quote, pricing, heldUntil }: CheckoutFormProps) {
   const { t } = useTranslation("checkout");
   const online = useOnline();
-  const navigation = useContext(NavigationContext);
+  const onTop = useOnTop();
   const pay = usePay(purchase);
   const { kind, amountFen, cutOffAt, pendingOrderId } = quote;
 
@@ -34,7 +32,7 @@ export function CheckoutForm({ purchase, quote, pricing, heldUntil }: CheckoutFo
 
   useSocketEvent("order:changed", ({ orderId, state }) => {
     if (orderId !== pendingOrderId || pay.isPending) return;
-    if (state === "paid" && navigation?.isFocused()) go.replace("Result", { orderId });
+    if (state === "paid" && onTop) go.replace("Result", { orderId });
     else void pricing.plain.refetch();
   });
 
@@ -44,7 +42,7 @@ export function CheckoutForm({ purchase, quote, pricing, heldUntil }: CheckoutFo
       <Banner tone="warning" message={online ? undefined : t("offline")} />
       <Button
         needsNetwork
-        busy={pay.isPending || pay.isSuccess}
+        busy={pay.isPending}
         disabled={!pricing.priced || !termsSeen}
         label={amountFen === 0 ? t("confirmFree") : t("pay", { amount: formatYuan(amountFen) })}
         onPress={() => pay.mutate({ quote, couponId: pricing.couponId })}
@@ -67,7 +65,15 @@ export function CheckoutForm({ purchase, quote, pricing, heldUntil }: CheckoutFo
       </PricedLines>
       {share && (
         <QueryFrame inline query={outing}>
-          {(terms) => <ShareTerms outing={terms} />}
+          {(terms) => (
+            <Card gap="md">
+              <SectionHeading title={t("terms.title")} />
+              <Text variant="caption" color="inkSoft">
+                {t("terms.prepayment")}
+              </Text>
+              <SplitTerms outing={terms} />
+            </Card>
+          )}
         </QueryFrame>
       )}
       {cutOffAt && (kind === "deposit" || kind === "share") && (

@@ -34,14 +34,14 @@ export function CouponPicker({ purchase, pricing }: CouponPickerProps) {
     onSuccess: (_quote, { body }) => choose(body.couponId ?? null),
     onError: () => haptics.refusal(),
   });
-  const summary = () => {
-    if (couponId) return offered?.find(({ id }) => id === couponId)?.title;
-    if (offered) return offered.length > 0 ? t("coupon.toChoose", { count: offered.length }) : t("coupon.noneHeld");
-  };
+  const summary = couponId
+    ? offered?.find(({ id }) => id === couponId)?.title
+    : offered && t("coupon.toChoose", { count: offered.length });
 
+  if (offered?.length === 0 && !couponId) return null;
   return (
     <Column gap="xs">
-      <LinkRow icon={TicketPercent} label={t("coupon.title")} detail={summary()} onPress={() => setOpen(true)} />
+      <LinkRow icon={TicketPercent} label={t("coupon.title")} detail={summary} onPress={() => setOpen(true)} />
       <Banner
         tone="danger"
         message={couponError?.message}

@@ -24,7 +24,7 @@ export function PricedLines({ priced: { kind, lines, discountFen, amountFen, eve
           <Text variant="heading" numberOfLines={2}>
             {event.title}
           </Text>
-          <Text variant="caption" color="inkSoft">
+          <Text variant="caption" color="inkSoft" numberOfLines={2}>
             {dates.start(event.startsAt, event.venue.timeZone)} · {event.venue.name}
           </Text>
         </Column>

@@ -1,8 +1,7 @@
 import { formatYuan, type Refund } from "@nightlife/contract";
 import { useTranslation } from "react-i18next";
-import { Badge, Column, Row, Text } from "../../../components/ui";
-
-const TONES = { pending: "warning", delayed: "warning", done: "success" } as const;
+import { Column, Row, Text } from "../../../components/ui";
+import { RefundBadge } from "./RefundBadge";
 
 type RefundRowsProps = { refunds: Refund[] };
 
@@ -16,7 +15,7 @@ export function RefundRows({ refunds }: RefundRowsProps) {
           {t(`refund.reasons.${reason}`)}
         </Text>
       </Column>
-      <Badge label={t(`refund.states.${state}`)} tone={TONES[state]} />
+      <RefundBadge state={state} />
     </Row>
   ));
 }

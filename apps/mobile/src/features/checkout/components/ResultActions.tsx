@@ -2,7 +2,7 @@ import type { Order } from "@nightlife/contract";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/ui";
 import { go } from "../../../navigation";
-import { backToMap } from "../services/backToMap";
+import { useBackToMap } from "../hooks/useBackToMap";
 import { payOnProviderPage } from "../services/checkout.service";
 import type { Outcome } from "../services/outcome";
 import { isPickedOnMap, paramsOf } from "../services/purchases";
@@ -12,6 +12,7 @@ type ResultActionsProps = { order: Order; outcome: Outcome; holdOver: boolean };
 export function ResultActions({ order, outcome, holdOver }: ResultActionsProps) {
   const { t } = useTranslation(["checkout", "common"]);
   const { purchase, outingId, couponId } = order;
+  const backToMap = useBackToMap(purchase);
   const checkOutAgain = () => go.replace("Checkout", paramsOf(purchase, couponId));
 
   if (outcome === "pending") {
@@ -31,7 +32,7 @@ export function ResultActions({ order, outcome, holdOver }: ResultActionsProps) 
     return <Button label={t("result.toTickets")} onPress={() => go.resetTo("MyTickets")} />;
   }
   if (isPickedOnMap(purchase) && outcome !== "refunded" && (holdOver || outcome === "late"))
-    return <Button label={t("expired.toMap")} onPress={() => backToMap(purchase, order)} />;
+    return <Button label={t("expired.toMap")} onPress={() => backToMap(order)} />;
   if (outcome === "late" || outcome === "refunded") return <Button label={t("common:done")} onPress={go.back} />;
   return <Button needsNetwork label={t("common:retry")} onPress={checkOutAgain} />;
 }

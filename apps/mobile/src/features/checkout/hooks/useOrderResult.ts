@@ -1,8 +1,10 @@
 import { api } from "@nightlife/contract";
-import { useEffect } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect } from "react";
 import { useRead, useSocketEvent } from "../../../hooks";
 import { haptics, refreshEverything } from "../../../services";
 import { stopAwaiting } from "../services/awaitedOrder";
+import { closePayPage } from "../services/payPage";
 
 const POLL_MS = 2_000;
 
@@ -21,10 +23,14 @@ export function useOrderResult(orderId: string) {
   const state = query.data?.state;
   useEffect(() => {
     if (!state || state === "pending" || !stopAwaiting(orderId)) return;
+    if (state === "paid") closePayPage();
     haptics[state === "paid" ? "success" : "refusal"]();
     void refreshEverything();
   }, [orderId, state]);
-  useEffect(() => () => void stopAwaiting(orderId), [orderId]);
+
+  // Not on unmounting: Android does that to an app behind the provider's page when memory is short.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener("beforeRemove", () => stopAwaiting(orderId)), [navigation, orderId]);
 
   return query;
 }

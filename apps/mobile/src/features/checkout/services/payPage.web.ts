@@ -5,3 +5,6 @@ export async function openPayPage(payUrl: string): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve));
   window.location.assign(payUrl);
 }
+
+/** The provider's page replaces the app's, so the two are never open together. */
+export function closePayPage() {}

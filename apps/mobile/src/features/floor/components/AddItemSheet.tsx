@@ -3,7 +3,7 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button, FactRow, FormField, Sheet } from "../../../components/ui";
+import { Button, Sheet, Text } from "../../../components/ui";
 import { useMe, useRead, useSchemaForm } from "../../../hooks";
 import { haptics } from "../../../services";
 import { amountOf } from "../../bills/services/figures";
@@ -11,6 +11,7 @@ import { confirmAmount } from "../services/confirmAmount";
 import { asTyped, itemForm } from "../services/itemForm";
 import { queueItem } from "../services/unsentItems.service";
 import { MenuPicker } from "./MenuPicker";
+import { NameAndPriceFields } from "./NameAndPriceFields";
 import { QuantityField } from "./QuantityField";
 
 const BLANK = { name: "", qty: 1, unitFen: "" };
@@ -26,11 +27,16 @@ export function AddItemSheet({ table, visible, onClose }: AddItemSheetProps) {
   const step = menu.length === 0 ? "typing" : chosenStep;
   const form = useSchemaForm(itemForm, BLANK);
   const item = itemForm.safeParse(useWatch({ control: form.control })).data;
-  const [picked, setPicked] = useState({ name: "", unitFen: 0 });
+  const pickedName = useWatch({ control: form.control, name: "name" });
 
   const goTo = (next: typeof step) => {
     form.reset(BLANK);
     setStep(next);
+  };
+  const close = () => {
+    // A pick that was still there at the next order could be added by mistake.
+    if (step === "picked") goTo("menu");
+    onClose();
   };
   const add = form.submit(async (fields) => {
     if (!(await confirmAmount(fields, table.minSpendFen))) return;
@@ -44,37 +50,33 @@ export function AddItemSheet({ table, visible, onClose }: AddItemSheetProps) {
     step === "menu" ? (
       <Button variant="outlined" icon={PenLine} label={t("item.type")} onPress={() => goTo("typing")} />
     ) : (
-      <>
-        {menu.length > 0 && <Button variant="quiet" label={t("item.backToMenu")} onPress={() => goTo("menu")} />}
-        <Button
-          label={item ? t("item.addFor", { amount: formatYuan(amountOf(item)) }) : t("item.add")}
-          busy={form.busy}
-          onPress={add}
-        />
-      </>
+      <Button
+        label={item ? t("item.addFor", { amount: formatYuan(amountOf(item)) }) : t("item.add")}
+        busy={form.busy}
+        onPress={add}
+      />
     );
 
   return (
-    <Sheet visible={visible} title={t("table.named", { table: table.tableLabel })} onClose={onClose} actions={actions}>
+    <Sheet visible={visible} title={t("table.named", { table: table.tableLabel })} onClose={close} actions={actions}>
       {step === "menu" && (
         <MenuPicker
           menu={menu}
           onPick={(choice) => {
             haptics.tick();
             form.reset(asTyped({ ...choice, qty: 1 }));
-            setPicked(choice);
             setStep("picked");
           }}
         />
       )}
-      {step === "picked" && <FactRow strong label={picked.name} fen={picked.unitFen} />}
+      {step === "picked" && <Text variant="title">{pickedName}</Text>}
       {step === "typing" && (
-        <>
-          <FormField form={form} name="name" label={t("item.name")} onChangeText={() => setStep("typing")} />
-          <FormField form={form} name="unitFen" amount label={t("item.price")} />
-        </>
+        <NameAndPriceFields form={form} name="name" price="unitFen" onType={() => setStep("typing")} />
       )}
       {step !== "menu" && <QuantityField form={form} name="qty" />}
+      {step !== "menu" && menu.length > 0 && (
+        <Button variant="quiet" label={t("item.backToMenu")} onPress={() => goTo("menu")} />
+      )}
     </Sheet>
   );
 }

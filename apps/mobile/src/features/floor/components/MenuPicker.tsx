@@ -8,6 +8,8 @@ import { sizes } from "../../../constants/tokens";
 // More than this is found by search or category, not by scrolling.
 const MOST_SHOWN = 60;
 const FITS_WITHOUT_SEARCH = 8;
+// Beyond this, a long price breaks across two lines of a tile.
+const PRICE_TEXT_SCALE = 1.25;
 
 const plain = (text: string) => text.normalize("NFKC").toLowerCase();
 
@@ -42,12 +44,17 @@ export function MenuPicker({ menu, onPick }: MenuPickerProps) {
         {matches.slice(0, MOST_SHOWN).map((item, index) => (
           <Card key={index} role="button" gap="xs" onPress={() => onPick(item)} style={styles.tile}>
             <Text bold>{item.name}</Text>
-            <Text color="inkSoft" tabular>
+            <Text color="inkSoft" tabular maxFontSizeMultiplier={PRICE_TEXT_SCALE}>
               {formatYuan(item.unitFen)}
             </Text>
           </Card>
         ))}
       </Row>
+      {matches.length > MOST_SHOWN && (
+        <Text variant="caption" color="inkSoft" center>
+          {t("item.searchForMore")}
+        </Text>
+      )}
     </>
   );
 }

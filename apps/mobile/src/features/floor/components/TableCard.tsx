@@ -1,7 +1,8 @@
-import type { FloorTable } from "@nightlife/contract";
+import { formatYuan, type FloorTable } from "@nightlife/contract";
 import Check from "lucide-react-native/icons/check";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import ConciergeBell from "lucide-react-native/icons/concierge-bell";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge, Card, Column, CountPill, Row, Text } from "../../../components/ui";
@@ -9,6 +10,8 @@ import { radius, sizes, space } from "../../../constants/tokens";
 import { themedStyles, useDates } from "../../../hooks";
 import { SpendMeter } from "../../bills/components/SpendMeter";
 import { useNickname } from "../../outings/hooks/useNickname";
+
+const SHORT_LABEL = 3;
 
 type TableCardProps = { table: FloorTable; unsent?: number; onPress?: () => unknown };
 
@@ -18,6 +21,7 @@ export function TableCard({ table, unsent = 0, onPress }: TableCardProps) {
   const dates = useDates();
   const nickname = useNickname();
   const { event, checkedInAt, manager, mine, openQuestions } = table;
+  const closed = table.bookingState === "closed";
   const { timeZone } = event.venue;
 
   const arrival = checkedInAt ? (
@@ -30,29 +34,41 @@ export function TableCard({ table, unsent = 0, onPress }: TableCardProps) {
     <Card testID="floor-table" gap="md" onPress={onPress}>
       <Row gap="md">
         <View style={[styles.plate, mine && styles.mine]}>
-          <Text variant="title" color={mine ? "accentInk" : "ink"} numberOfLines={1}>
+          <Text
+            center
+            variant={table.tableLabel.length > SHORT_LABEL ? "heading" : "title"}
+            color={mine ? "accentInk" : "ink"}
+          >
             {table.tableLabel}
           </Text>
         </View>
         <Column gap="none" grow>
-          <Text variant="heading" numberOfLines={2}>
-            {t("board.party", { name: nickname(table.initiator), size: table.partySize })}
+          <Text variant="heading" numberOfLines={1}>
+            {nickname(table.initiator)}
           </Text>
-          <Text variant="caption" color="inkSoft" numberOfLines={1}>
-            {`${event.title} · ${event.venue.name}`}
+          <Text variant="caption" color="inkSoft" numberOfLines={2}>
+            {[t("board.party", { size: table.partySize }), event.title, event.venue.name].join(" · ")}
           </Text>
         </Column>
         <CountPill count={table.unread} />
       </Row>
-      {table.period !== "coming" && <SpendMeter {...table} />}
+      {table.period !== "coming" && !closed && <SpendMeter {...table} />}
       <Row wrap>
-        {table.bookingState === "closed" ? <Badge label={t("board.closed")} /> : arrival}
+        {closed ? (
+          <Badge label={t("board.closed", { amount: formatYuan(Math.max(table.subtotalFen, table.minSpendFen)) })} />
+        ) : (
+          arrival
+        )}
         {openQuestions > 0 && (
           <Badge tone="warning" icon={CircleQuestionMark} label={t("board.questions", { count: openQuestions })} />
         )}
         {unsent > 0 && <Badge tone="warning" icon={CloudOff} label={t("unsent.count", { count: unsent })} />}
         {!mine && (
-          <Badge tone={manager ? "neutral" : "warning"} label={manager ? nickname(manager) : t("board.unassigned")} />
+          <Badge
+            icon={ConciergeBell}
+            tone={manager ? "neutral" : "warning"}
+            label={manager ? nickname(manager) : t("board.unassigned")}
+          />
         )}
       </Row>
     </Card>
@@ -67,6 +83,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     maxWidth: "40%",
     minWidth: sizes.control + space.sm,
-    padding: space.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
   },
 }));

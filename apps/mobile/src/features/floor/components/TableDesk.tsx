@@ -6,18 +6,17 @@ import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Banner } from "../../../components/feedback";
-import { Button, Column, CountPill, LinkRow, PageFrame, Text } from "../../../components/ui";
+import { Banner, toast } from "../../../components/feedback";
+import { Button, Column, CountPill, LinkRow, PageFrame } from "../../../components/ui";
 import { sizes, space } from "../../../constants/tokens";
 import { useDates, useMe, useServerNow, useWrite } from "../../../hooks";
 import { go, PageHeader } from "../../../navigation";
 import { haptics, refresh } from "../../../services";
 import { rereadBill } from "../../bills/services/liveBill.service";
 import { useUnsentItems } from "../hooks/useUnsentItems";
-import { retryItems } from "../services/unsentItems.service";
 import { AddItemSheet } from "./AddItemSheet";
 import { HandOverSheet } from "./HandOverSheet";
-import { ReasonSheet } from "./ReasonSheet";
+import { ReopenSheet } from "./ReopenSheet";
 import { TableBill } from "./TableBill";
 import { TableCard } from "./TableCard";
 import { UnsentCard } from "./UnsentCard";
@@ -36,27 +35,24 @@ export function TableDesk({ table }: { table: FloorTable }) {
   const params = { id: outingId };
   const refreshes = [api.getFloor, api.getBill];
   const checkIn = useWrite(api.checkInByTap, { refreshes, onSuccess: () => haptics.success() });
-  const take = useWrite(api.handOver, { refreshes });
-  const reopen = useWrite(api.reopenBill, {
-    refreshes,
-    onSuccess: () => retryItems((item) => item.outingId === outingId),
-  });
+  const take = useWrite(api.handOver, { refreshes, onSuccess: () => toast.show(t("table.taken")) });
 
   const closed = table.bookingState === "closed";
   const inCharge = mine || me.role === "admin";
   const canAdd = mine && started && !closed;
+  const canCheckIn = table.bookingState === "locked" && table.period !== "coming";
   const buttons = [
     !manager && !closed && me.role === "manager" && (
       <Button
         key="take"
         needsNetwork
-        variant="outlined"
+        variant={canCheckIn ? "outlined" : "filled"}
         label={t("table.take")}
         busy={take.isPending}
         onPress={() => take.send({ params, body: { managerId: me.id } })}
       />
     ),
-    table.bookingState === "locked" && table.period !== "coming" && (
+    canCheckIn && (
       <Button
         key="checkIn"
         needsNetwork
@@ -68,7 +64,13 @@ export function TableDesk({ table }: { table: FloorTable }) {
     ),
     canAdd && <Button key="add" icon={Plus} label={t("item.add")} style={styles.big} onPress={() => setSheet("add")} />,
     closed && inCharge && (
-      <Button key="reopen" needsNetwork label={t("table.reopen")} onPress={() => setSheet("reopen")} />
+      <Button
+        key="reopen"
+        needsNetwork
+        variant={unsent.length > 0 ? "filled" : "outlined"}
+        label={t("table.reopen")}
+        onPress={() => setSheet("reopen")}
+      />
     ),
   ].filter(Boolean);
 
@@ -78,7 +80,7 @@ export function TableDesk({ table }: { table: FloorTable }) {
       onRefresh={() => Promise.all([refresh(api.getFloor), rereadBill(outingId)])}
     >
       <PageHeader title={t("table.named", { table: table.tableLabel })} />
-      <TableCard table={table} unsent={unsent.length} />
+      <TableCard table={{ ...table, unread: 0 }} />
       {!mine && manager && <Banner message={t("table.theirs", { name: manager.nickname })} />}
       {mine && !started && (
         <Banner message={t("table.opensAt", { time: dates.dayAndTime(event.startsAt, event.venue.timeZone) })} />
@@ -87,16 +89,16 @@ export function TableDesk({ table }: { table: FloorTable }) {
       {unsent.map((item) => (
         <UnsentCard key={item.key} item={item} />
       ))}
+      {threadId && (
+        <LinkRow
+          icon={MessageCircle}
+          label={t("table.thread")}
+          trailing={<CountPill count={table.unread} />}
+          onPress={() => go.to("Thread", { threadId })}
+        />
+      )}
       {mine && started && <TableBill outingId={outingId} />}
       <Column gap="none">
-        {threadId && (
-          <LinkRow
-            icon={MessageCircle}
-            label={t("table.thread")}
-            trailing={<CountPill count={table.unread} />}
-            onPress={() => go.to("Thread", { threadId })}
-          />
-        )}
         {mine && (
           <LinkRow icon={ReceiptText} label={t("bills:request.seeBill")} onPress={() => go.to("Bill", { outingId })} />
         )}
@@ -106,17 +108,7 @@ export function TableDesk({ table }: { table: FloorTable }) {
       </Column>
       {mine && <AddItemSheet table={table} visible={sheet === "add"} onClose={close} />}
       {sheet === "handOver" && <HandOverSheet table={table} onClose={close} />}
-      {sheet === "reopen" && (
-        <ReasonSheet
-          title={t("table.named", { table: table.tableLabel })}
-          action={t("table.reopen")}
-          usual={[t("item.lateItems"), t("item.wrongPrice")]}
-          onSubmit={(body) => reopen.mutateAsync({ params, body })}
-          onClose={close}
-        >
-          <Text color="inkSoft">{t("table.reopenDetail")}</Text>
-        </ReasonSheet>
-      )}
+      {sheet === "reopen" && <ReopenSheet table={table} onClose={close} />}
     </PageFrame>
   );
 }

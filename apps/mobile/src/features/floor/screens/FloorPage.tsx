@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ListFrame } from "../../../components/feedback";
 import { Button, PageFrame, SectionHeading, Segments } from "../../../components/ui";
 import { go } from "../../../navigation";
+import { StaffOnly } from "../components/StaffOnly";
 import { TableCard } from "../components/TableCard";
 import { UnsentCard } from "../components/UnsentCard";
 import { useBoard } from "../hooks/useBoard";
@@ -20,7 +21,7 @@ const rowsOf = (tables: FloorTable[]) =>
     return within.length > 0 ? [period, ...within] : [];
   });
 
-export function FloorPage() {
+function Board() {
   const { t } = useTranslation("floor");
   const board = useBoard();
   const unsent = useUnsentItems();
@@ -72,5 +73,13 @@ export function FloorPage() {
         }}
       />
     </PageFrame>
+  );
+}
+
+export function FloorPage() {
+  return (
+    <StaffOnly>
+      <Board />
+    </StaffOnly>
   );
 }

@@ -1,12 +1,12 @@
 import { api, type CheckIn } from "@nightlife/contract";
-import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
-import { Banner, Placard } from "../../../components/feedback";
+import { Banner } from "../../../components/feedback";
 import { QrScanner } from "../../../components/scanner/QrScanner";
 import { Button, PageFrame } from "../../../components/ui";
-import { useDates, useMe, useWrite } from "../../../hooks";
+import { useDates, useWrite } from "../../../hooks";
 import { go } from "../../../navigation";
 import { haptics, readCached } from "../../../services";
+import { StaffOnly } from "../components/StaffOnly";
 
 function Verdict({ party }: { party: CheckIn }) {
   const { t } = useTranslation("floor");
@@ -22,9 +22,8 @@ function Verdict({ party }: { party: CheckIn }) {
   );
 }
 
-export function ScanPassPage() {
+function PassScanner() {
   const { t } = useTranslation("floor");
-  const isStaff = useMe().role !== "user";
   const checkIn = useWrite(api.checkInByPass, {
     refreshes: [api.getFloor],
     onSuccess: () => haptics.success(),
@@ -40,13 +39,17 @@ export function ScanPassPage() {
         party && <Button label={t("scan.open")} onPress={() => go.to("FloorTable", { outingId: party.outingId })} />
       }
     >
-      {isStaff ? (
-        <QrScanner paused={checkIn.isPending} onCode={(passCode) => checkIn.mutate({ body: { passCode } })} />
-      ) : (
-        <Placard icon={Lock} title={t("staffOnly")} />
-      )}
+      <QrScanner paused={checkIn.isPending} onCode={(passCode) => checkIn.mutate({ body: { passCode } })} />
       {party && <Verdict party={party} />}
       <Banner tone="danger" title={t("scan.refused")} message={failure} />
     </PageFrame>
+  );
+}
+
+export function ScanPassPage() {
+  return (
+    <StaffOnly>
+      <PassScanner />
+    </StaffOnly>
   );
 }

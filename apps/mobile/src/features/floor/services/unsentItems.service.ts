@@ -52,7 +52,7 @@ async function sendItem({ key, outingId, tableLabel, fields }: UnsentItem): Prom
     const { isRefusal, status, message } = CallError.from(thrown);
     if (!isRefusal || status === 401) return false;
     change((items) => items.map((item) => (item.key === key ? { ...item, refusal: message } : item)));
-    toast.failure(i18n.t("floor:unsent.refusedToast", { name: fields.name, table: tableLabel, reason: message }));
+    toast.failure(i18n.t("floor:unsent.refusedToast", { table: tableLabel, reason: message }));
   }
   return true;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Badge, Card, Column, Divider, FactRow, Portrait, Row, Text } from "../../../components/ui";
 import { useDates } from "../../../hooks";
 import { useNickname } from "../hooks/useNickname";
+import { isFinished } from "../services/standing";
 
 const TONES = { held: "warning", locked: "success", seated: "accent", closed: "neutral", cancelled: "danger" } as const;
 
@@ -12,7 +13,8 @@ export function BookedTableCard({ outing, booking }: BookedTableCardProps) {
   const { t } = useTranslation("outings");
   const dates = useDates();
   const nameOf = useNickname();
-  const { table, state, manager, managerExpectedAt } = booking;
+  const { table, state, managerExpectedAt } = booking;
+  const manager = state === "cancelled" ? null : booking.manager;
   return (
     <Card>
       <Row align="flex-start">
@@ -28,7 +30,7 @@ export function BookedTableCard({ outing, booking }: BookedTableCardProps) {
       </Row>
       <FactRow label={t("booking.minSpend")} fen={table.minSpendFen} />
       <FactRow label={t("booking.deposit")} fen={table.depositFen} />
-      {outing.shareFen > 0 && <FactRow label={t("booking.share")} fen={outing.shareFen} />}
+      {outing.shareFen > 0 && !isFinished(outing) && <FactRow label={t("booking.share")} fen={outing.shareFen} />}
       {(manager || state === "locked") && <Divider />}
       {manager ? (
         <Row gap="md">

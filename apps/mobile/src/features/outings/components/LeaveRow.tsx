@@ -3,7 +3,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import { useTranslation } from "react-i18next";
 import { confirm, toast } from "../../../components/feedback";
 import { LinkRow } from "../../../components/ui";
-import { useMe, useWrite } from "../../../hooks";
+import { useIfOnTop, useMe, useWrite } from "../../../hooks";
 import { go } from "../../../navigation";
 import { useNickname } from "../hooks/useNickname";
 import { OUTING_LISTS } from "../services/outings.service";
@@ -13,6 +13,7 @@ type LeaveRowProps = { outing: Outing };
 export function LeaveRow({ outing }: LeaveRowProps) {
   const { t } = useTranslation("outings");
   const me = useMe();
+  const ifOnTop = useIfOnTop();
   const nameOf = useNickname();
   const leaving = useWrite(api.leaveOuting, { refreshes: [api.getOuting, ...OUTING_LISTS] });
   const refundFen = outing.viewer.leaveRefundFen;
@@ -34,7 +35,7 @@ export function LeaveRow({ outing }: LeaveRowProps) {
     });
     if (!agreed || !(await leaving.send({ params: { id: outing.id }, body: { expectedRefundFen: refundFen } }))) return;
     toast.show(t("leave.done"));
-    go.back();
+    ifOnTop(go.back);
   }
 
   return <LinkRow danger icon={LogOut} label={t("leave.label")} disabled={leaving.isPending} onPress={leave} />;

@@ -15,7 +15,7 @@ type NextActionBarProps = { outing: Outing; action: NextAction; label: string; i
 export function NextActionBar({ outing, action, label, inviteCode }: NextActionBarProps) {
   const { t } = useTranslation("outings");
   const join = useOutingWrite(api.joinOuting);
-  const { id: outingId, eventId, booking, threadId, viewer } = outing;
+  const { id: outingId, eventId, booking, threadId, managerThreadId, viewer } = outing;
   const openBill = () => go.to("Bill", { outingId });
 
   const actions: Record<NextAction, () => unknown> = {
@@ -31,6 +31,7 @@ export function NextActionBar({ outing, action, label, inviteCode }: NextActionB
     invite: () => go.to("Invite", { outingId }),
     pass: () => go.to("Pass", { outingId }),
     chat: () => threadId && go.to("Thread", { threadId }),
+    managerChat: () => managerThreadId && go.to("Thread", { threadId: managerThreadId }),
     bill: openBill,
     reviewBill: openBill,
     whoPaid: openBill,

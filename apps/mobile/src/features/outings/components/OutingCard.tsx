@@ -1,6 +1,7 @@
 import { formatYuan, type OutingSummary } from "@nightlife/contract";
 import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Card, Column, Divider, Icon, Portrait, Row, Text } from "../../../components/ui";
 import { sizes } from "../../../constants/tokens";
 import { useDates } from "../../../hooks";
@@ -34,7 +35,7 @@ export function OutingCard({ outing }: OutingCardProps) {
             </Text>
           </Column>
           <Row wrap>
-            <Row style={{ maxWidth: "100%" }}>
+            <Row style={styles.initiator}>
               <Portrait person={initiator} size="small" />
               <Text variant="caption" bold numberOfLines={1}>
                 {nameOf(initiator)}
@@ -63,3 +64,6 @@ export function OutingCard({ outing }: OutingCardProps) {
     </Card>
   );
 }
+
+// A row that wraps doesn't shrink its children, so a long name would run off the card.
+const styles = StyleSheet.create({ initiator: { maxWidth: "100%" } });

@@ -1,4 +1,4 @@
-import type { Outing } from "@nightlife/contract";
+import { formatYuan, type Outing } from "@nightlife/contract";
 import CircleX from "lucide-react-native/icons/circle-x";
 import Pencil from "lucide-react-native/icons/pencil";
 import Scale from "lucide-react-native/icons/scale";
@@ -6,35 +6,35 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, Divider, LinkRow } from "../../../components/ui";
 import { go } from "../../../navigation";
-import { useSplitSummary } from "../hooks/useSplitSummary";
-import { hasLockedTable, isBeforeEvent } from "../services/standing";
+import { isBeforeEvent } from "../services/standing";
 import { CancelSheet } from "./CancelSheet";
 import { JoiningSwitches } from "./JoiningSwitches";
 import { LeaveRow } from "./LeaveRow";
 
-type OutingOptionsProps = { outing: Outing };
+type OutingOptionsProps = { outing: Outing; nightIsOver: boolean };
 
 /** What a member or the initiator can change while the outing is unfinished. */
-export function OutingOptions({ outing }: OutingOptionsProps) {
+export function OutingOptions({ outing, nightIsOver }: OutingOptionsProps) {
   const { t } = useTranslation("outings");
   const [cancelling, setCancelling] = useState(false);
-  const splitSummary = useSplitSummary(outing);
-  const outingId = outing.id;
+  const { id: outingId, shareDeposit, capFen } = outing;
+  const terms = [
+    t(shareDeposit ? "terms.depositShared" : "terms.depositOnInitiator"),
+    capFen !== null && t("terms.cap", { amount: formatYuan(capFen) }),
+  ];
   const leads = outing.viewer.role === "initiator";
 
   return (
     <>
-      {leads && outing.state !== "settling" && <JoiningSwitches outing={outing} />}
+      {leads && !nightIsOver && <JoiningSwitches outing={outing} />}
       <Column gap="none">
         <Divider />
-        {hasLockedTable(outing) && (
-          <LinkRow
-            icon={Scale}
-            label={t("links.split")}
-            detail={splitSummary}
-            onPress={() => go.to(leads ? "Split" : "Bill", { outingId })}
-          />
-        )}
+        <LinkRow
+          icon={Scale}
+          label={t("links.split")}
+          detail={terms.filter(Boolean).join(" · ")}
+          onPress={() => go.to("Split", { outingId })}
+        />
         {leads && (
           <LinkRow icon={Pencil} label={t("form.editTitle")} onPress={() => go.to("EditOuting", { outingId })} />
         )}

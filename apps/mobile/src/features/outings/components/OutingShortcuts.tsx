@@ -13,13 +13,14 @@ import { hasLockedTable } from "../services/standing";
 // Beyond this, a word is wider than a quarter of a small phone.
 const TILE_TEXT_SCALE = 1.25;
 
-type OutingShortcutsProps = { outing: Outing };
+type OutingShortcutsProps = { outing: Outing; nightIsOver: boolean };
 
-export function OutingShortcuts({ outing }: OutingShortcutsProps) {
+export function OutingShortcuts({ outing, nightIsOver }: OutingShortcutsProps) {
   const { t } = useTranslation("outings");
   const styles = useStyles();
   const { id: outingId, threadId, managerThreadId, booking, joined, viewer } = outing;
-  const passIsUseful = joined && (booking?.state === "locked" || booking?.state === "seated");
+  const passIsUseful = joined && !nightIsOver && hasLockedTable(outing);
+  const wasPaidFor = !!booking && booking.state !== "held";
 
   const shortcuts = [
     !!threadId && { label: t("links.chat"), icon: MessageCircle, open: () => go.to("Thread", { threadId }) },
@@ -30,7 +31,11 @@ export function OutingShortcuts({ outing }: OutingShortcutsProps) {
     },
     passIsUseful && { label: t("links.pass"), icon: QrCode, open: () => go.to("Pass", { outingId }) },
     viewer.role !== "visitor" &&
-      hasLockedTable(outing) && { label: t("links.bill"), icon: ReceiptText, open: () => go.to("Bill", { outingId }) },
+      wasPaidFor && {
+        label: t(outing.state === "cancelled" ? "links.refunds" : "links.bill"),
+        icon: ReceiptText,
+        open: () => go.to("Bill", { outingId }),
+      },
   ].filter((shortcut) => shortcut !== false);
 
   if (shortcuts.length === 0) return null;

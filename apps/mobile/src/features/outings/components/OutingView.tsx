@@ -4,7 +4,7 @@ import { PageFrame } from "../../../components/ui";
 import { PageHeader } from "../../../navigation";
 import { ReportButton } from "../../moderation/components/ReportButton";
 import { useStandingWords } from "../hooks/useStandingWords";
-import { isFinished, standingOf } from "../services/standing";
+import { isFinished, STAGES, standingOf } from "../services/standing";
 import { BookedTableCard } from "./BookedTableCard";
 import { JoinTerms } from "./JoinTerms";
 import { NextActionBar } from "./NextActionBar";
@@ -19,6 +19,7 @@ type OutingViewProps = { outing: Outing; now: number; inviteCode?: string; onRef
 export function OutingView({ outing, now, inviteCode, onRefresh }: OutingViewProps) {
   const standing = standingOf(outing, now);
   const words = useStandingWords(outing, standing, now);
+  const nightIsOver = standing.stage >= STAGES.indexOf("settle");
   const { id, initiatorId } = outing;
   // The page redraws every second; the header must not.
   const report = useMemo(() => <ReportButton kind="outing" id={id} userId={initiatorId} />, [id, initiatorId]);
@@ -31,11 +32,11 @@ export function OutingView({ outing, now, inviteCode, onRefresh }: OutingViewPro
       <PageHeader>{report}</PageHeader>
       <OutingHero outing={outing} />
       <StandingCard outing={outing} standing={standing} title={words.title} detail={words.detail} />
-      {standing.situation === "canJoin" && <JoinTerms outing={outing} now={now} />}
-      <OutingShortcuts outing={outing} />
-      <PartyList outing={outing} />
+      {standing.situation === "canJoin" && <JoinTerms outing={outing} />}
+      <OutingShortcuts outing={outing} nightIsOver={nightIsOver} />
+      <PartyList outing={outing} nightIsOver={nightIsOver} />
       {outing.booking && <BookedTableCard outing={outing} booking={outing.booking} />}
-      {outing.joined && !isFinished(outing) && <OutingOptions outing={outing} />}
+      {outing.joined && !isFinished(outing) && <OutingOptions outing={outing} nightIsOver={nightIsOver} />}
     </PageFrame>
   );
 }

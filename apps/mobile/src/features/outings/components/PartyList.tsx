@@ -6,17 +6,20 @@ import { confirm } from "../../../components/feedback";
 import { Column, IconButton, Portrait, Row, SectionHeading, Tappable, Text } from "../../../components/ui";
 import { useMe } from "../../../hooks";
 import { go } from "../../../navigation";
+import { useFirstFew } from "../hooks/useFirstFew";
 import { useNickname } from "../hooks/useNickname";
 import { useOutingWrite } from "../hooks/useOutingWrite";
 import { isBeforeEvent } from "../services/standing";
 
-type PartyListProps = { outing: Outing };
+type PartyListProps = { outing: Outing; nightIsOver: boolean };
 
-export function PartyList({ outing }: PartyListProps) {
+export function PartyList({ outing, nightIsOver }: PartyListProps) {
   const { t } = useTranslation("outings");
   const me = useMe();
   const nameOf = useNickname();
   const removal = useOutingWrite(api.removeMember);
+  const comesFirst = ({ role, userId }: OutingMember) => Number(role === "initiator" || userId === me.id);
+  const [members, more] = useFirstFew([...outing.members].sort((a, b) => comesFirst(b) - comesFirst(a)));
   const canInvite = outing.joined && outing.state === "open";
   const canRemove = outing.viewer.role === "initiator" && isBeforeEvent(outing);
 
@@ -42,14 +45,17 @@ export function PartyList({ outing }: PartyListProps) {
   return (
     <Column>
       <SectionHeading
-        title={t("members.heading", { members: outing.memberCount, limit: outing.peopleLimit })}
+        title={t(nightIsOver ? "members.headingAfter" : "members.heading", {
+          members: outing.memberCount,
+          limit: outing.peopleLimit,
+        })}
         action={
           canInvite
             ? { label: t("members.invite"), onPress: () => go.to("Invite", { outingId: outing.id }) }
             : undefined
         }
       />
-      {outing.members.map((member) => {
+      {members.map((member) => {
         const { userId, person } = member;
         const name = nameOf(person);
         return (
@@ -58,7 +64,7 @@ export function PartyList({ outing }: PartyListProps) {
               <Row gap="md">
                 <Portrait person={person} />
                 <Column gap="none" grow>
-                  <Text numberOfLines={1}>{userId === me.id ? t("members.you", { name }) : name}</Text>
+                  <Text numberOfLines={2}>{userId === me.id ? t("members.you", { name }) : name}</Text>
                   {!!detailOf(member) && (
                     <Text variant="caption" color="inkSoft">
                       {detailOf(member)}
@@ -79,6 +85,7 @@ export function PartyList({ outing }: PartyListProps) {
           </Row>
         );
       })}
+      {more}
     </Column>
   );
 }

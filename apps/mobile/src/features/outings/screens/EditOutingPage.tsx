@@ -1,7 +1,7 @@
 import { api } from "@nightlife/contract";
 import { useTranslation } from "react-i18next";
 import { QueryFrame, toast } from "../../../components/feedback";
-import { useDraft, useRead } from "../../../hooks";
+import { useDraft, useIfOnTop, useRead } from "../../../hooks";
 import { go, type PageProps } from "../../../navigation";
 import { OutingForm, type OutingValues } from "../components/OutingForm";
 import { useOutingWrite } from "../hooks/useOutingWrite";
@@ -9,6 +9,7 @@ import { outingInput } from "../services/outings.service";
 
 export function EditOutingPage({ outingId }: PageProps<"EditOuting">) {
   const { t } = useTranslation(["outings", "common"]);
+  const ifOnTop = useIfOnTop();
   const query = useRead(api.getOuting, outingInput(outingId));
   const [edits, saveEdits, discardEdits] = useDraft<Partial<OutingValues>>(`outing ${outingId}`, {});
   const change = useOutingWrite(api.changeOuting);
@@ -17,7 +18,7 @@ export function EditOutingPage({ outingId }: PageProps<"EditOuting">) {
     await change.mutateAsync({ params: { id: outingId }, body });
     discardEdits();
     toast.show(t("form.saved"));
-    go.back();
+    ifOnTop(go.back);
   }
 
   return (

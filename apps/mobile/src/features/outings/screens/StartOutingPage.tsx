@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, QueryFrame } from "../../../components/feedback";
 import { Button } from "../../../components/ui";
-import { useDraft, useRead } from "../../../hooks";
+import { useDraft, useIfOnTop, useRead } from "../../../hooks";
 import { go, type PageProps } from "../../../navigation";
 import { EventRow } from "../../events/components/EventRow";
 import { EventChooser } from "../components/EventChooser";
@@ -15,6 +15,7 @@ const BLANK: OutingValues = { title: "", maxPeople: 4, note: "" };
 
 export function StartOutingPage({ eventId: givenEventId }: PageProps<"StartOuting">) {
   const { t } = useTranslation("outings");
+  const ifOnTop = useIfOnTop();
   const [eventId = "", setEventId] = useState(givenEventId);
   const [draft, saveDraft, discardDraft] = useDraft("new outing", BLANK);
   const event = useRead(api.getEvent, { params: { id: eventId } }, { enabled: eventId !== "" });
@@ -23,7 +24,7 @@ export function StartOutingPage({ eventId: givenEventId }: PageProps<"StartOutin
   async function create(values: OutingValues) {
     const { id } = await start.mutateAsync({ body: { ...values, eventId } });
     discardDraft();
-    go.replace("Outing", { outingId: id });
+    ifOnTop(() => go.replace("Outing", { outingId: id }));
   }
 
   if (!eventId) return <EventChooser onChoose={setEventId} />;

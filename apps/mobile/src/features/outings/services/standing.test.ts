@@ -15,6 +15,8 @@ test.each([
   ["initiator", "live", null, 49, {}, "tonight", "chat"],
   ["manager", "live", "seated", 49, {}, "tonight", "floor"],
   ["initiator", "live", "seated", 55, {}, "settle", "reviewBill"],
+  ["initiator", "live", "locked", 55, { managerThreadId: "thread" }, "settle", "managerChat"],
+  ["member", "live", "locked", 55, {}, "settle", "chat"],
   ["member", "settling", "closed", 55, { openRequest: { amountFen: 1 } }, "settle", "payRequest"],
   ["member", "settling", "closed", 55, {}, "settle", "whoPaid"],
   ["member", "settled", "closed", 55, { ending: "paid" }, undefined, "bill"],

@@ -16,6 +16,7 @@ const NEXT_ACTIONS = {
   arriving: "pass",
   seated: "bill",
   liveNoTable: "chat",
+  notCheckedIn: "managerChat",
   toRequest: "reviewBill",
   awaitsRequest: "bill",
   toPay: "payRequest",
@@ -59,6 +60,7 @@ function situationOf(outing: Outing, now: number): Situation {
   if (state === "settling") return viewer.openRequest ? "toPay" : "collecting";
   if (booking?.state === "held") return leads ? "holding" : "awaitsDeposit";
   if (!booking) return state === "live" ? "liveNoTable" : leads ? "needsTable" : "awaitsTable";
+  if (hasEnded(outing, now) && booking.state === "locked") return "notCheckedIn";
   if (hasEnded(outing, now)) return leads ? "toRequest" : "awaitsRequest";
   if (state === "live" && booking.state === "seated") return "seated";
   if (state === "live" || isTonight(outing, now)) return "arriving";
@@ -68,6 +70,7 @@ function situationOf(outing: Outing, now: number): Situation {
 function actionIn(situation: Situation, outing: Outing): NextAction {
   const action = NEXT_ACTIONS[situation];
   if (action === "joinFree" && outing.shareFen > 0) return "payShare";
+  if (action === "managerChat" && !outing.managerThreadId) return "chat";
   return action === "invite" && outing.seatsLeft === 0 ? "chat" : action;
 }
 
