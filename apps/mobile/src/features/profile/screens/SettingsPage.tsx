@@ -10,19 +10,23 @@ import { useMe, useWrite } from "../../../hooks";
 import { go } from "../../../navigation";
 import { chooseLanguage, signOut, useLanguageChoice } from "../../../services";
 import { LEGAL_PAGES, openLegalPage } from "../../account/services/legal.service";
+import { useUnsentItems } from "../../floor/hooks/useUnsentItems";
 import { LinkGroup } from "../components/LinkGroup";
 
 // Each in its own script, so that it can be found from the other.
 const LANGUAGE_NAMES = { en: "English", zh: "简体中文" };
 
 export function SettingsPage() {
-  const { t } = useTranslation(["profile", "account"]);
+  const { t } = useTranslation(["profile", "account", "floor"]);
   const { phone } = useMe();
   const { choice } = useLanguageChoice();
+  const unsent = useUnsentItems().length;
   const deletion = useWrite(api.deleteMe, { onSuccess: signOut });
 
   async function askToSignOut() {
-    const question = { title: t("settings.signOutTitle"), message: t("settings.signOutMessage") };
+    const warnings = [unsent > 0 && t("floor:unsent.signOut", { count: unsent }), t("settings.signOutMessage")];
+    const message = warnings.filter(Boolean).join("\n\n");
+    const question = { title: t("settings.signOutTitle"), message, danger: unsent > 0 };
     if (await confirm({ ...question, confirmLabel: t("settings.signOut") })) await signOut();
   }
   async function askToDelete() {
