@@ -75,11 +75,7 @@ export function TranscriptList({ thread, rows, transcript, onChoose }: Transcrip
         }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          query.data?.hasOlder ? (
-            <EarlierMessages key={query.data.messages[0]?.seq} failed={olderFailed} onLoad={loadOlder} />
-          ) : null
-        }
+        ListHeaderComponent={query.data?.hasOlder ? <EarlierMessages failed={olderFailed} onRetry={loadOlder} /> : null}
       />
       <TypingLine threadId={thread.id} />
       {readingBack && (
