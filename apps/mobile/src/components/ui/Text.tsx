@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
   ...typeScale,
   bold: { fontWeight: "600" },
   center: { textAlign: "center" },
-  grow: { flex: 1 },
+  // On the web, one long word would otherwise push its neighbours off the row.
+  grow: { flex: 1, minWidth: 0 },
   tabular: { fontVariant: ["tabular-nums"] },
   text: { flexShrink: 1 },
 });
