@@ -145,6 +145,7 @@ test("a birthday party with a drop-out, a non-drinker and a late payer", async (
 
   await world.advance(49 * 3600);
   await host.reload();
+  await expect(marked(host, "request").filter({ hasText: "Ana" })).toHaveCount(1);
   const late = marked(host, "request").filter({ hasText: "Dee" });
   await expect(late).toContainText("Overdue");
   await button(late, "Remind").click();

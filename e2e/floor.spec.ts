@@ -49,6 +49,8 @@ test("a manager scans a party in, deals with its questions and hands it over", a
     (request) => /^http/.test(request.url()) && !request.url().startsWith(world.url) && elsewhere.push(request.url()),
   );
   await expect(marked(page, "floor-table")).toHaveText([/A1.*Party of 3.*Not here yet/, /A2.*Wen/]);
+  await page.getByRole("radio", { name: "My tables" }).click();
+  await expect(marked(page, "floor-table")).toHaveText([/A1/]);
   await showToCamera(page, pass);
   await button(page, "Scan a pass").click();
   await expect(page.getByText("Table A1 is checked in")).toBeVisible();

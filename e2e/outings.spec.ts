@@ -78,6 +78,9 @@ test("leaving, removing and cancelling each say first what comes back", async ({
   await expect(shown(anas, "Who's going · 4/4")).toBeVisible();
   await screenshot(anas, "outing-initiator", { height: 1400 });
 
+  await anas.getByRole("switch", { name: "Joiners pay a share" }).click();
+  await expect(shown(anas, "Joining is free")).toBeVisible();
+
   await button(bens, "Leave outing").click();
   await expect(bens.getByRole("dialog")).toContainText("Your ¥250 share comes back");
   await button(bens, "Leave").click();
@@ -112,7 +115,15 @@ test("an invite leads to a private outing and a free join, until it is reset", a
   await expect(shown(page, "阿美（我）")).toBeVisible();
   await screenshot(page, "outing-zh", { colorScheme: "dark" });
 
-  await host.call(api.resetInvite, { params: { id: outing.id } });
+  const inviting = await openApp(host, `outings/${outing.id}/invite`, {
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  await button(inviting, "Reset link").click();
+  await button(inviting.getByRole("dialog"), "Reset link").click();
+  await expect(shown(inviting, "The link is new")).toBeVisible();
+  await button(inviting, "Copy link").click();
+  const { inviteCode } = await host.call(api.getOuting, { params: { id: outing.id } });
+  await expect.poll(() => inviting.evaluate(() => navigator.clipboard.readText())).toBe(`${world.url}/i/${inviteCode}`);
   await page.goto(`i/${outing.inviteCode}`);
   await expect(shown(page, "这个邀请已失效")).toBeVisible();
 });

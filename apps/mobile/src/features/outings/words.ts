@@ -44,7 +44,7 @@ export const outingsWords = defineWords({
       awaitsTable: { title: "No table yet", detail: "{{name}} will book one. Bring your friends in meanwhile." },
       holding: {
         title: "Table {{table}} is held for you",
-        detail: "Pay the deposit within {{countdown}} to lock it.",
+        detail: "{{countdown}} left to pay the deposit and lock it.",
       },
       awaitsDeposit: { title: "Table {{table}} is held", detail: "It locks when {{name}} pays the deposit." },
       gathering: { title: "Table {{table}} is yours", detail: "Invite friends to fill it." },
@@ -221,7 +221,7 @@ export const outingsWords = defineWords({
     now: {
       needsTable: { title: "下一步：订桌", detail: "支付订金即可锁定桌台，订金可抵扣消费。" },
       awaitsTable: { title: "还没有订桌", detail: "{{name}} 会来订桌，你可以先邀请朋友。" },
-      holding: { title: "{{table}} 号桌已为你保留", detail: "请在 {{countdown}} 内支付订金以锁定。" },
+      holding: { title: "{{table}} 号桌已为你保留", detail: "还剩 {{countdown}}，支付订金即可锁定。" },
       awaitsDeposit: { title: "{{table}} 号桌保留中", detail: "{{name}} 支付订金后即锁定。" },
       gathering: { title: "{{table}} 号桌已锁定", detail: "邀请朋友来坐满这一桌吧。" },
       ready: { title: "一切就绪", detail: "到场请出示入场码：{{start}}。" },

@@ -37,18 +37,19 @@ export function ItemSheet({ bill, item, onClose }: ItemSheetProps) {
   const edited = canAssign && !isSameSet(chosen, item.forUserIds);
   const asked = item.questionedBy.includes(me.id);
 
+  const questionButton = !asked && (
+    <Button
+      needsNetwork
+      variant="outlined"
+      icon={CircleQuestionMark}
+      label={t("item.question")}
+      busy={question.isPending}
+      onPress={() => question.send({ params })}
+    />
+  );
   const actions = (
     <>
-      {!asked && (
-        <Button
-          needsNetwork
-          variant="outlined"
-          icon={CircleQuestionMark}
-          label={t("item.question")}
-          busy={question.isPending}
-          onPress={() => question.send({ params })}
-        />
-      )}
+      {!canAssign && questionButton}
       {canClaim && (
         <Button needsNetwork label={t("item.claim")} busy={claim.isPending} onPress={() => claim.send({ params })} />
       )}
@@ -75,6 +76,7 @@ export function ItemSheet({ bill, item, onClose }: ItemSheetProps) {
       {item.questionedBy.length > 0 && (
         <Banner tone="warning" message={t("item.waiting", { names: namesOf(bill, item.questionedBy) })} />
       )}
+      {canAssign && questionButton}
       {canAssign ? (
         <Column gap="none">
           <SectionHeading title={t("item.whoFor")} />

@@ -45,7 +45,12 @@ export function RequestList({ bill: { requests, split, viewer } }: { bill: Bill 
   const { nameOf } = useNames();
   const open = requests.filter(({ state }) => state === "open");
   const rankOf = ({ state, payerId }: PaymentRequest) => 2 * Number(state !== "open") + Number(payerId !== me.id);
-  const [shown, more] = useFirstFew([...requests].sort((a, b) => rankOf(a) - rankOf(b)));
+  // Someone who owed nothing at first is asked again when a cap or an agreed part shifts cost to them.
+  const isSuperseded = ({ id, payerId, resolution }: PaymentRequest) =>
+    resolution === "nothingDue" && requests.some((other) => other.payerId === payerId && other.id > id);
+  const [shown, more] = useFirstFew(
+    requests.filter((request) => !isSuperseded(request)).sort((a, b) => rankOf(a) - rankOf(b)),
+  );
   return (
     <Column>
       <SectionHeading title={t("settling.heading", { paid: split.length - open.length, total: split.length })} />

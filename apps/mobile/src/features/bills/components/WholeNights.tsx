@@ -25,7 +25,7 @@ export function WholeNights({ bill, preview, onLeaveOut }: WholeNightsProps) {
         const cost = <NightCost fen={nightCostFen} wasFen={bill.split[index]?.nightCostFen} />;
         const agreedFen = lowerAgreedFen(line);
         const notes = [
-          index === 0 && t("split.initiator"),
+          index === 0 && bill.viewer.role !== "initiator" && t("split.initiator"),
           leftOut && t("split.leftOut"),
           agreedFen !== undefined && t("split.aboveAgreed", { amount: formatYuan(agreedFen) }),
         ];

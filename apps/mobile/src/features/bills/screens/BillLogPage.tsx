@@ -17,7 +17,7 @@ function LogCard({ entry, bill }: { entry: BillLogEntry; bill: Bill | undefined 
   const { action, at, by, before, after, forUserIds, reason } = entry;
   const takers = bill && forUserIds && (namesOf(bill, forUserIds) || t("item.common"));
   return (
-    <Card accessible gap="xs">
+    <Card accessible tabIndex={0} gap="xs">
       <Text bold>{by ? t(`log.${action}`, { name: nickname(by) }) : t("log.automatic")}</Text>
       {before && (
         <Text color="inkSoft" style={{ textDecorationLine: "line-through" }}>

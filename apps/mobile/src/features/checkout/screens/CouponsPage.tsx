@@ -19,8 +19,8 @@ export function CouponsPage() {
           const unused = coupon.state === "unused";
           return (
             <Card gap="xs">
-              <Row>
-                <Text variant="title" tabular grow color={unused ? "accentInk" : "inkSoft"}>
+              <Row wrap justify="space-between">
+                <Text variant="title" tabular color={unused ? "accentInk" : "inkSoft"}>
                   {t("coupons.off", { amount: formatYuan(coupon.discountFen) })}
                 </Text>
                 <Badge label={t(`coupons.states.${coupon.state}`)} tone={unused ? "success" : "neutral"} />

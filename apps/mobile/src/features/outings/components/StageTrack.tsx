@@ -6,6 +6,9 @@ import { radius, sizes, space, typeScale } from "../../../constants/tokens";
 import { themedStyles } from "../../../hooks";
 import { STAGES } from "../services/standing";
 
+// Beyond this, neighbouring names touch on a small phone.
+const STAGE_TEXT_SCALE = 1.2;
+
 type StageTrackProps = { stage: number; /** The night went ahead without a table. */ skippedTable: boolean };
 
 export function StageTrack({ stage, skippedTable }: StageTrackProps) {
@@ -29,7 +32,12 @@ export function StageTrack({ stage, skippedTable }: StageTrackProps) {
               </View>
               <View style={[styles.rail, index < stage && styles.filled, name === "settle" && styles.hidden]} />
             </Row>
-            <Text variant="caption" center color={current ? "accentInk" : "inkSoft"}>
+            <Text
+              variant="caption"
+              center
+              maxFontSizeMultiplier={STAGE_TEXT_SCALE}
+              color={current ? "accentInk" : "inkSoft"}
+            >
               {t(`stages.${name}`)}
             </Text>
           </Column>
