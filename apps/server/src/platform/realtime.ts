@@ -10,6 +10,7 @@ import type { Socket } from "socket.io";
 import { z } from "zod";
 import type { Authenticator } from "./feature";
 import { asRefusal, parseInput } from "./http/errors";
+import { serialise } from "./http/serialise";
 import { refuse } from "./refusal";
 import { scopeOf, type Platform, type Scope, type Work } from "./scope";
 import type { Viewer } from "./viewer";
@@ -27,7 +28,7 @@ export function emitNow<Name extends ServerEventName>(
   payload: Served<Name>,
 ) {
   // Socket.IO takes no rooms to mean everyone.
-  if (rooms.length > 0) io.to(rooms).emit(name, z.encode(serverEvents[name] as z.ZodType, payload));
+  if (rooms.length > 0) io.to(rooms).emit(name, JSON.parse(serialise(serverEvents[name], payload)));
 }
 
 /** Announces something once the transaction has committed. */

@@ -5,7 +5,7 @@ import { refuse } from "../../platform/refusal";
 import type { Scope } from "../../platform/scope";
 import { openThread } from "../chat/threads";
 import { announcePlace } from "../events/mapWatch";
-import { announceOuting, tellParty } from "../outings/announcements";
+import { announceChange, tellParty } from "../outings/announcements";
 import { loadOuting, lockOuting, updateOuting } from "../outings/records";
 import { makeLasting, requireUpcoming } from "../outings/starting";
 import type { Seller } from "../payments/sellers";
@@ -75,10 +75,11 @@ export const depositSeller: Seller<"deposit"> = {
     await updateOuting(work, before.id, changes);
     const outing = { ...lasting, ...changes, tableLabel: booking.tableLabel };
     tellParty(work, outing, "table_locked", { table: booking.tableLabel, amount: formatYuan(booking.depositFen) });
-    await startHosting(work, outing, hosting);
     await dropWishes(work, { userId, eventId: outing.eventId });
+    await startHosting(work, outing, hosting);
 
     announcePlace(work, { eventId: outing.eventId, kind: "table", id: table.id, state: "locked", heldUntil: null });
-    await announceOuting(work, outing);
+    // It had no table, so it is private, and only its version and its manager are news.
+    announceChange(work, before, { ...outing, managerId: hosting.managerId });
   },
 };

@@ -13,9 +13,8 @@ const ROOM_PREFIX = "outing:";
 export const insiderRooms = ({ memberIds, managerId }: OutingRecord) =>
   [...memberIds, ...(managerId ? [managerId] : [])].map(userRoom);
 
-/** Call it last, with the outing as it was before: it tells those who were in it then and those who are now. */
-export async function announceOuting(work: Work, before: OutingRecord): Promise<OutingRecord> {
-  const after = await loadOuting(work, before.id);
+/** Tells those who were in the outing before and those who are now. */
+export function announceChange(work: Work, before: OutingRecord, after: OutingRecord): void {
   const { id: outingId, version, state, memberCount, seatsLeft } = after;
   emit(work, [...insiderRooms(before), ...insiderRooms(after)], "outing:changed", { outingId, version });
 
@@ -23,6 +22,12 @@ export async function announceOuting(work: Work, before: OutingRecord): Promise<
     const listed = after.visibility === "public" && !isOver(after) && after.endsAt > work.now;
     emit(work, [ROOM_PREFIX + outingId], "outing:seats", { outingId, state, memberCount, seatsLeft, listed });
   }
+}
+
+/** Call it last, with the outing as it was before. It gives the outing as it is now. */
+export async function announceOuting(work: Work, before: OutingRecord): Promise<OutingRecord> {
+  const after = await loadOuting(work, before.id);
+  announceChange(work, before, after);
   return after;
 }
 

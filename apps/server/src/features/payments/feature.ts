@@ -30,9 +30,7 @@ export const payments: Feature = {
     read(api.quoteOrder, ({ platform }, { viewer, body }) =>
       transact(platform, (work) => quoteOrder(work, viewer, body)),
     ),
-    write(api.placeOrder, async (work, { viewer, body, origin }) =>
-      viewOrder(work, await placeOrder(work, viewer, body), origin),
-    ),
+    write(api.placeOrder, (work, { viewer, body, origin }) => placeOrder(work, viewer, body, origin)),
     write(api.abandonOrder, async (work, { viewer, params, origin }) =>
       viewOrder(work, await abandonOrder(work, viewer.id, params.id), origin),
     ),

@@ -37,7 +37,8 @@ export const selectRefunds = ({ db }: Scope) =>
     .select("orders.userId")
     .orderBy("refunds.id");
 
-async function presenter(scope: Scope, rows: OrderRow[], origin: string) {
+/** Loads what these orders are shown with, and gives the way to show each. */
+export async function presenter(scope: Scope, rows: OrderRow[], origin: string) {
   const eventOf = await loadEvents(
     scope,
     rows.map(({ eventId }) => eventId),

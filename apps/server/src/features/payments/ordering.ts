@@ -8,7 +8,7 @@ import type { Viewer } from "../../platform/viewer";
 import { discountFor, takeCoupon } from "../coupons/coupons";
 import { loadEvents } from "../events/summaries";
 import { completeOrder, failOrder } from "./outcomes";
-import { ownOrder } from "./orderViews";
+import { ownOrder, presenter } from "./orderViews";
 import { FIRST_CHECK_SECONDS } from "./reconciliation";
 import type { OrderRow } from "./schema";
 import { sellerOf } from "./sellers";
@@ -49,7 +49,7 @@ export async function quoteOrder(work: Work, buyer: Viewer, request: OrderReques
   return { kind, lines, ...amounts, event, outingId, heldUntil, cutOffAt, pendingOrderId: pending?.id ?? null };
 }
 
-export async function placeOrder(work: Work, buyer: Viewer, request: OrderRequest): Promise<OrderRow> {
+export async function placeOrder(work: Work, buyer: Viewer, request: OrderRequest, origin: string) {
   const { now } = work;
   const { kind, returnTo, expectedAmountFen } = request;
   const { faceFen, subject, eventId, outingId = null, ...offer } = await price(work, buyer, request);
@@ -80,8 +80,10 @@ export async function placeOrder(work: Work, buyer: Viewer, request: OrderReques
   });
 
   if (order.couponId) await takeCoupon(work, order.couponId, order.id, order.expiresAt);
+  const present = await presenter(work, [order], origin);
+  // Last, since other buyers may wait on what it locks until the commit.
   await sellerOf(work.platform, kind).reserve?.(work, order);
-  return amountFen === 0 ? completeOrder(work, order, null) : order;
+  return present(amountFen === 0 ? await completeOrder(work, order, null) : order);
 }
 
 export async function abandonOrder(work: Work, userId: string, id: string): Promise<OrderRow> {

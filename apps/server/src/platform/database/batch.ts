@@ -1,4 +1,5 @@
 import pg from "pg";
+import { serialize } from "pg-protocol";
 import utils from "pg/lib/utils.js";
 import type { QueryOutcome } from "./connection";
 
@@ -47,25 +48,22 @@ export class Batch implements pg.Submittable {
     return statement;
   }
 
-  submit(wire: pg.Connection): void {
-    wire.stream.cork();
+  submit({ stream }: pg.Connection): void {
+    const messages: Buffer[] = [];
     for (const { text, values } of this.statements) {
-      const { name, columns } = this.known.get(text) ?? this.prepare(wire, text);
+      const { name, columns } = this.known.get(text) ?? this.prepare(text, messages);
       this.columns.push(columns);
-      wire.bind({ statement: name, values }, true);
-      wire.execute(null, true);
+      messages.push(serialize.bind({ statement: name, values }), serialize.execute());
     }
-    wire.sync();
-    wire.stream.uncork();
+    stream.write(Buffer.concat([...messages, serialize.sync()]));
   }
 
-  private prepare(wire: pg.Connection, text: string): Prepared {
+  private prepare(text: string, messages: Buffer[]): Prepared {
     // A statement with no name is replaced by the next.
     const name = this.known.size < MAX_PREPARED_STATEMENTS ? `s${this.known.size}` : "";
     const prepared = { name, columns: new pg.Result("", pg.types) };
     if (name) this.known.set(text, prepared);
-    wire.parse({ name, text, types: [] }, true);
-    wire.describe({ type: "S", name }, true);
+    messages.push(serialize.parse({ name, text }), serialize.describe({ type: "S", name }));
     return prepared;
   }
 
@@ -80,7 +78,7 @@ export class Batch implements pg.Submittable {
   /** The tag is the command, then any counts: "INSERT 0 3". */
   handleCommandComplete({ text }: { text: string }): void {
     const statement = this.statements[this.completed++];
-    const [command = "", ...counts] = text.split(" ");
-    if (statement) Object.assign(statement, { command, rowCount: Number(counts.at(-1)) || 0 });
+    const words = text.split(" ");
+    if (statement) [statement.command, statement.rowCount] = [words[0] ?? "", Number(words.at(-1)) || 0];
   }
 }

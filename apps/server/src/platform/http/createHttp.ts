@@ -1,10 +1,10 @@
 import cookie from "@fastify/cookie";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import { limits, SERVER_TIME_HEADER } from "@nightlife/contract";
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from "fastify";
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import { sql } from "kysely";
 import type { Config } from "../config";
 import { loggerOptions } from "../logging";
@@ -68,7 +68,8 @@ export async function equipHttp(app: FastifyInstance, platform: Platform): Promi
   }
 
   await app.register(cookie, { secret: platform.config.secret, parseOptions: { httpOnly: true, secure: https } });
-  await app.register(helmet, {
+  // Helmet's Fastify plugin would work the headers out again for every request.
+  const setSafeHeaders = helmet({
     hsts: https,
     contentSecurityPolicy: {
       directives: {
@@ -82,6 +83,7 @@ export async function equipHttp(app: FastifyInstance, platform: Platform): Promi
       },
     },
   });
+  app.addHook("onRequest", (request, reply, done) => setSafeHeaders(request.raw, reply.raw, () => done()));
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",
