@@ -19,6 +19,8 @@ import { logBill } from "./log";
 import { reconcile } from "./reconcile";
 
 const GRACE_HOURS = 24;
+/** How long after a bill closes its manager can reopen it. */
+export const REOPEN_HOURS = 24;
 
 export const autoRequestAt = ({ endsAt, reopenedAt }: OutingRecord) =>
   addHours(max([endsAt, reopenedAt ?? endsAt]), GRACE_HOURS);
@@ -108,7 +110,7 @@ export const closeFinishedOutings = deadlineSweep(
 export function requireReopenable(outing: OutingRecord, actor: Actor, now: Date): void {
   if (actor.role !== "admin" && outing.managerId !== actor.id) refuse("manager_only");
   if (outing.bookingState !== "closed" || !outing.closedAt) refuse("bill_not_closed");
-  if (actor.role !== "admin" && now > addHours(outing.closedAt, GRACE_HOURS)) refuse("reopen_too_late");
+  if (actor.role !== "admin" && now > addHours(outing.closedAt, REOPEN_HOURS)) refuse("reopen_too_late");
 }
 
 /** What was paid stays in the ledger, so the next requests ask only for the difference. */

@@ -27,7 +27,9 @@ export type Assignment = {
 };
 export const managerAssigned = signal<Assignment>("manager assigned");
 
-const IS_HOSTED = sql<boolean>`bookings.state in ('locked', 'seated')`;
+export const IS_HOSTED = sql<boolean>`bookings.state in ('locked', 'seated')`;
+/** For a query on `users`. */
+export const TABLES_HOSTED = sql<number>`(select count(*)::int from bookings where manager_id = users.id and ${IS_HOSTED})`;
 export const isHosted = ({ bookingState }: OutingRecord) => bookingState === "locked" || bookingState === "seated";
 
 /** Lets the manager into the thread of an outing that had none, or another. */
@@ -56,7 +58,7 @@ const staffByLoad = prepared((scope, { venueId, memberIds }: { venueId: string; 
     .where("venueId", "=", venueId)
     // Someone in the party keeps its bill only if there is nobody else.
     .orderBy(sql`users.id = ${anyOf(memberIds)}`)
-    .orderBy(sql`(select count(*) from bookings where manager_id = users.id and ${IS_HOSTED})`)
+    .orderBy(TABLES_HOSTED)
     .orderBy("users.id")
     .limit(sql.lit(1)),
 );

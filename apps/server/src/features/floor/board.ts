@@ -5,11 +5,12 @@ import { sql } from "kysely";
 import type { Scope } from "../../platform/scope";
 import type { Actor } from "../accounts/adminLog";
 import { loadPeople } from "../accounts/people";
+import { REOPEN_HOURS } from "../bills/closing";
+import { IS_HOSTED } from "../bookings/managers";
 import { unreadBy } from "../chat/reading";
 import { loadEvents, type ServedEvent } from "../events/summaries";
 
 const DAYS_AHEAD = 7;
-const REOPEN_HOURS = 24;
 const MAX_TABLES = 500;
 
 const byLabel = new Intl.Collator("en", { numeric: true });
@@ -42,7 +43,7 @@ function selectTables({ db, now }: Scope, viewer: Actor) {
     .where("events.startsAt", "<", addDays(now, DAYS_AHEAD))
     .where((eb) =>
       eb.or([
-        eb("bookings.state", "in", ["locked", "seated"]),
+        IS_HOSTED,
         eb("bookings.state", "=", "closed").and("outings.closedAt", ">=", subHours(now, REOPEN_HOURS)),
       ]),
     )

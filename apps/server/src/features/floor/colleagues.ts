@@ -1,8 +1,8 @@
-import { sql } from "kysely";
 import { refuse } from "../../platform/refusal";
 import type { Scope } from "../../platform/scope";
 import type { Actor } from "../accounts/adminLog";
 import { loadPeople } from "../accounts/people";
+import { TABLES_HOSTED } from "../bookings/managers";
 import { loadOuting } from "../outings/records";
 import { activeStaff, mayActAt } from "../venues/staff";
 
@@ -10,9 +10,8 @@ export async function listColleagues(scope: Scope, viewer: Actor, outingId: stri
   const { venueId, managerId } = await loadOuting(scope, outingId);
   if (!(await mayActAt(scope, viewer, venueId))) refuse("not_found");
 
-  const openTables = sql<number>`(select count(*)::int from bookings where manager_id = users.id and state in ('locked', 'seated'))`;
   const staff = await activeStaff(scope)
-    .select(["users.id", openTables.as("openTables")])
+    .select(["users.id", TABLES_HOSTED.as("openTables")])
     .where("venueId", "=", venueId)
     .where("users.id", "is distinct from", managerId)
     .orderBy("openTables")

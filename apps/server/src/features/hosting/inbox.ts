@@ -6,6 +6,7 @@ import { numberCursor, refuseCursor, toPage, type PageQuery } from "../../platfo
 import { refuse } from "../../platform/refusal";
 import type { Scope } from "../../platform/scope";
 import { loadPeople } from "../accounts/people";
+import { IS_HOSTED } from "../bookings/managers";
 import { loadPreviews, unreadBy } from "../chat/reading";
 import { threadsOf } from "../chat/threads";
 
@@ -13,7 +14,6 @@ import { threadsOf } from "../chat/threads";
 const HOURS_LISTED_AFTER_END = 24;
 
 const OPEN_REQUESTS = sql`messages where thread_id = threads.id and request is not null and done_at is null`;
-const IS_HOSTED = sql<boolean>`bookings.state in ('locked', 'seated')`;
 const IS_WAITING = sql<boolean>`coalesce(
   threads.last_writer_id = outings.initiator_id or (${IS_HOSTED} and exists (select from ${OPEN_REQUESTS})), false)`;
 
