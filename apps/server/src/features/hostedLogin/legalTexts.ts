@@ -74,7 +74,7 @@ export const legalTexts: Record<"terms" | "privacy", Record<Language, LegalText>
         ],
         [
           "Deleting your account",
-          "You can delete it in Settings once your outings are settled. That removes your number, profile, posts and photos. Orders, payments and bills stay in the books without your name or number. Notices and receipts that others hold can still show an earlier nickname or an outing's title.",
+          "You can delete it in Settings once your outings are settled. That removes your number, profile, posts and photos. Orders, payments and bills stay in the books without your name or number.",
         ],
         ["Questions", "Write to us in the app: Messages, then Contact support."],
       ],
@@ -96,7 +96,7 @@ export const legalTexts: Record<"terms" | "privacy", Record<Language, LegalText>
         ],
         [
           "注销账号",
-          "组局全部结清后，你可以在“设置”中注销账号。你的手机号、资料、动态和照片将被删除；订单、付款和账单会在去除昵称和手机号后留存。他人持有的通知和收据中仍可能显示你曾用的昵称或局的名称。",
+          "组局全部结清后，你可以在“设置”中注销账号。你的手机号、资料、动态和照片将被删除；订单、付款和账单会在去除昵称和手机号后留存。",
         ],
         ["联系我们", "请在应用的“消息”中联系客服。"],
       ],

@@ -9,7 +9,7 @@ import { keptFen, moneyBack, refundOrder } from "../payments/refunds";
 import type { OrderRow } from "../payments/schema";
 import { lockAsInitiator, requireBeforeEvent, requireSight } from "./access";
 import { announceOuting, tellParty } from "./announcements";
-import { lockOuting, changeMemberCount } from "./records";
+import { changeMemberCount, lockOuting } from "./records";
 import type { OutingRecord } from "./summaries";
 
 /** The outing's orders that still hold something, newest first. */

@@ -139,10 +139,18 @@ test("a cap that someone joined under is only lowered, and changes of terms are 
   expect(await night.change({ capFen: 80_000 })).toMatchObject({ capFen: 80_000, capPromised: true });
 });
 
-test("a deleted account's nickname and number are nowhere in the database", async () => {
+test("a deleted account's number, and every nickname and title that it used, are nowhere in the database", async () => {
   const night = await party(world, { free: 1 });
   const [stayer, leaver] = [await world.person("Zephyrine"), await world.person("Quillon")];
   for (const guest of [stayer, leaver]) await world.join(guest, night.outing);
+  await stayer.call(api.updateMe, { body: { nickname: "Xanthippe" } });
+
+  const { id } = await world.lockTable(leaver, (await world.event()).tables[0]);
+  const retitle = (title) => leaver.call(api.changeOuting, { params: { id }, body: { title } });
+  await world.join(night.host, await retitle("Ozymandias turns 30"));
+  await retitle("Wolfsbane night");
+  await leaver.call(api.cancelOuting, { params: { id } });
+
   await leaver.call(api.leaveOuting, { params: night.params });
   await night.host.call(
     api.changeOuting,
@@ -152,7 +160,8 @@ test("a deleted account's nickname and number are nowhere in the database", asyn
   const [item] = await night.drink(400_000);
   await stayer.call(api.questionItem, { params: { ...night.params, itemId: item.id } });
   for (const request of await night.request()) await night.payRequest(night.host, request);
-  const traces = [stayer, leaver].flatMap(({ nickname, phone }) => [nickname, phone.slice(1)]).join("|");
+  const numbers = [stayer, leaver].map(({ phone }) => phone.slice(1));
+  const traces = ["Zephyrine", "Xanthippe", "Quillon", "Ozymandias", "Wolfsbane", ...numbers].join("|");
   async function tablesWithTraces() {
     const { db } = world.platform;
     const found = [];
@@ -162,7 +171,14 @@ test("a deleted account's nickname and number are nowhere in the database", asyn
         found.push(name);
     return found.sort();
   }
-  expect(await tablesWithTraces()).toEqual(["idempotency_keys", "messages", "orders", "users"]);
+  expect(await tablesWithTraces()).toEqual([
+    "former_names",
+    "idempotency_keys",
+    "messages",
+    "orders",
+    "outings",
+    "users",
+  ]);
   for (const guest of [stayer, leaver]) await guest.call(api.deleteMe);
   expect(await tablesWithTraces()).toEqual([]);
 });

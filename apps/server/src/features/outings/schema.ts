@@ -46,6 +46,8 @@ declare module "../../platform/database/tables" {
     outingBans: { outingId: string; userId: string };
     /** Who left or was removed. The chat still names them, until they delete their account. */
     formerMembers: { outingId: string; userId: string };
+    /** Filled by triggers with replaced nicknames and outing titles, only so that deleting the account can find their copies. */
+    formerNames: { userId: string; kind: "nickname" | "title"; name: string };
     placeHolds: { outingId: string; userId: string; heldUntil: Date };
     /** It keeps its own copy of the table's terms, so that later edits never change what was agreed. */
     bookings: {
@@ -158,5 +160,25 @@ export const migrations = {
     create unique index on bookings (pass_code) where pass_code is not null;
     create index on bookings (event_id);
     create index on bookings (manager_id, state);
+  `,
+  "2200-former-names": `
+    create table former_names (
+      user_id uuid not null references users,
+      kind text not null check (kind in ('nickname', 'title')),
+      name text not null
+    );
+    create index on former_names (user_id);
+
+    create function keep_former_nickname() returns trigger language plpgsql as $$
+      begin insert into former_names values (old.id, 'nickname', old.nickname); return null; end
+    $$;
+    create trigger keep_former after update of nickname on users for each row
+      when (old.nickname not in ('', new.nickname) and new.deleted_at is null) execute function keep_former_nickname();
+
+    create function keep_former_title() returns trigger language plpgsql as $$
+      begin insert into former_names values (old.initiator_id, 'title', old.title); return null; end
+    $$;
+    create trigger keep_former after update of title on outings for each row
+      when (old.title <> new.title) execute function keep_former_title();
   `,
 };
