@@ -31,14 +31,19 @@ function queryBuilderOn(pool: Pick<ConnectionPool, "connect">): Db {
 export async function inTransaction<Result>(pool: ConnectionPool, run: (db: Db) => Promise<Result>): Promise<Result> {
   const connection = await pool.connect();
   let open = true;
+  let failure: unknown;
   const lent: Connection = {
-    query: (text, values) =>
-      open ? connection.query(text, values) : Promise.reject(new Error("The transaction is over")),
+    async query(text, values) {
+      if (!open) throw new Error("The transaction is over");
+      return connection.query(text, values).catch((error: unknown) => Promise.reject((failure ??= error)));
+    },
     release: () => undefined,
   };
   try {
     await connection.query("begin");
     const result = await run(queryBuilderOn({ connect: async () => lent })).finally(() => (open = false));
+    // The commit of a failed transaction would be a quiet rollback.
+    if (failure) throw failure;
     await connection.query("commit");
     return result;
   } catch (error) {

@@ -25,7 +25,7 @@ export function pipelined(client: pg.PoolClient): Connection {
   let inTransaction = false;
   let unsent: Batch | undefined;
   let leaving = false;
-  let failure: unknown;
+  let failed = false;
 
   function send() {
     if (unsent) client.query(unsent);
@@ -34,7 +34,7 @@ export function pipelined(client: pg.PoolClient): Connection {
   }
 
   function fail(error: unknown): never {
-    failure ??= error;
+    failed = true;
     throw error;
   }
 
@@ -43,8 +43,6 @@ export function pipelined(client: pg.PoolClient): Connection {
     const waits = !inTransaction || !needsNoAnswer(text);
     if (text === "commit" || text === "rollback") inTransaction = false;
     if (text === "rollback" && !leaving) unsent = undefined;
-    // PostgreSQL would answer the commit of a failed transaction with a quiet rollback.
-    if (failure !== undefined && text !== "rollback") throw failure;
 
     // Text with no values may be a script of several statements, which can't be prepared.
     if (values.length === 0 && !TRANSACTION_CONTROL.test(text)) {
@@ -66,6 +64,6 @@ export function pipelined(client: pg.PoolClient): Connection {
   return {
     query: (text, values = []) => query(text, values).catch(fail),
     // After a failure there is no knowing which statements the server has prepared.
-    release: () => client.release(failure !== undefined),
+    release: () => client.release(failed),
   };
 }
