@@ -42,9 +42,10 @@ export function tellParty(
   if (threadId) postNotice(work, threadId, key, values, opens);
 }
 
-/** A notice to each member by themselves, for news that they must not miss. */
+/** For news that nobody must miss: a notice in the chat, and one to each member by themselves. */
 export async function tellEachMember(work: Work, outing: OutingRecord, key: NoticeKey) {
   const values = { title: outing.title, event: outing.eventTitle };
+  tellParty(work, outing, key, values);
   for (const userId of outing.memberIds.toSorted())
     await notify(work, userId, key, values, { screen: "outing", id: outing.id });
 }

@@ -119,6 +119,8 @@ test("a cancelled event refunds everyone and tells them", async () => {
   expect(await night.read()).toMatchObject({ state: "cancelled", ending: "eventCancelled" });
   expect([await refundedTo(night.host), await refundedTo(night.people[1])]).toEqual([100_000, 25_000]);
   expect(await world.noticesOf(night.people[1])).toContain("outing_event_cancelled");
+  const chat = await night.host.call(api.listMessages, { params: { id: night.outing.threadId } });
+  expect(chat.items.at(-1).notice.key).toBe("outing_event_cancelled");
 });
 
 test("a cap that someone joined under is only lowered, and changes of terms are announced", async () => {
