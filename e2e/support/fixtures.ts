@@ -3,7 +3,7 @@ import { test as base, expect, type BrowserContext, type BrowserContextOptions, 
 import { spawnDemo } from "../../apps/server/src/testing/spawnDemo";
 import { createWorld, type World } from "../../apps/server/src/testing/world";
 
-export const PHONE_SCREEN = { width: 390, height: 844 };
+const PHONE_SCREEN = { width: 390, height: 844 };
 
 type OpenApp = (
   who: { phone: string } | null,

@@ -11,7 +11,7 @@ export type PageEntry<Props> = {
   options?: NativeStackNavigationOptions;
 };
 
-export type Feature = {
+type Feature = {
   pages?: { [Name in PageName]?: PageEntry<PageProps<Name>> };
   /** Mounted beside the tabs for as long as they are there: socket listeners, queues, sheets. */
   whileSignedIn?: ComponentType;

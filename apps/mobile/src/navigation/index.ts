@@ -1,3 +1,3 @@
 export { go } from "./go";
 export { PageHeader } from "./PageHeader";
-export type { CheckoutParams, PageName, PageParams, PageProps } from "./params";
+export type { PageProps } from "./params";

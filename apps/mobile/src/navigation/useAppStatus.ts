@@ -1,7 +1,7 @@
 import { useIsRestoring } from "@tanstack/react-query";
 import { useSession } from "../services/api/session";
 
-export type AppStatus = "starting" | "signedOut" | "needsSetup" | "ready";
+type AppStatus = "starting" | "signedOut" | "needsSetup" | "ready";
 
 export function useAppStatus(): AppStatus {
   const { restored, user } = useSession();

@@ -3,7 +3,7 @@ import { openDatabase } from "../platform/database/database";
 import type { Db } from "../platform/database/tables";
 import { StartupError } from "../platform/startupError";
 
-export type DatabaseKind = "empty" | "demo" | "production" | "foreign";
+type DatabaseKind = "empty" | "demo" | "production" | "foreign";
 
 // The mark is a table's name, so that it is there before any migration.
 const MARKS = { demo: "nightlife_demo", production: "nightlife_production" } as const;
@@ -13,7 +13,7 @@ const WHY_NOT = {
   production: "DATABASE_URL holds a demo's or another program's data. Give production an empty database of its own.",
 };
 
-export async function databaseKind(db: Db): Promise<DatabaseKind> {
+async function databaseKind(db: Db): Promise<DatabaseKind> {
   const { rows } = await sql<{ name: string }>`
     select tablename as name from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`
     .execute(db)

@@ -5,7 +5,7 @@ import { retryDeadlocks, type Platform, type Work } from "./scope";
 import { handleEach, type Sweep } from "./sweeps";
 
 /** Outgoing work. It is queued in the transaction that causes it, runs after the commit, and is retried on failure. */
-export type Job<Data> = Sweep & { queue: true; enqueue(work: Work, data: Data): Promise<void> };
+type Job<Data> = Sweep & { queue: true; enqueue(work: Work, data: Data): Promise<void> };
 
 const JOB_BATCH = 20;
 

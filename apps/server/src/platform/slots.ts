@@ -12,7 +12,7 @@ export function providedTo<Value>({ provisions }: Platform, slot: Slot<Value>): 
 }
 
 /** News that listeners act on inside the sender's transaction. A listener can refuse, which undoes all of it. */
-export type Signal<News> = Slot<(work: Work, news: News) => Promise<unknown>>;
+type Signal<News> = Slot<(work: Work, news: News) => Promise<unknown>>;
 export const signal = <News>(name: string): Signal<News> => slot(name);
 
 export async function send<News>(work: Work, signal: Signal<News>, news: NoInfer<News>): Promise<void> {

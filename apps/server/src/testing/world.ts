@@ -14,7 +14,7 @@ const TIERS = [
   { name: "Balcony", priceFen: 60_000, quota: 4, seats: ["S1", "S2", "S3", "S4"] },
 ];
 
-export type Actor = User & { call: Call; token: string };
+type Actor = User & { call: Call; token: string };
 
 /** Sets things up on one server through its public API. */
 export async function createWorld(url: string, clientFor = (token?: string) => clientOf(url, token)) {

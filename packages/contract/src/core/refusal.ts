@@ -1,8 +1,8 @@
 import { z } from "zod";
 import type { Wording } from "./language";
 
-export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 500 | 503;
-export type RefusalEntry = Wording & { status: RefusalStatus };
+type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 500 | 503;
+type RefusalEntry = Wording & { status: RefusalStatus };
 
 export function refusal(status: RefusalStatus, en: string, zh: string): RefusalEntry {
   return { status, en, zh };

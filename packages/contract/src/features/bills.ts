@@ -71,7 +71,7 @@ export const working = z.object({
 });
 export type Working = z.infer<typeof working>;
 
-export const requestResolution = z.enum(["online", "venue", "writeOff", "nothingDue"]);
+const requestResolution = z.enum(["online", "venue", "writeOff", "nothingDue"]);
 
 export const paymentRequest = z.object({
   id,

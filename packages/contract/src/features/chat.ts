@@ -69,7 +69,7 @@ export function messageLine({ text, request, hidden }: Said, language: Language)
   return text || STAND_INS.photo[language];
 }
 
-export const messageText = text(limits.message);
+const messageText = text(limits.message);
 
 export const newMessage = z
   .object({

@@ -53,7 +53,7 @@ export const savedReplyLimits = { length: 300, count: 30 } as const;
 export const newSavedReply = z.object({ text: text(savedReplyLimits.length, 1) });
 
 /** A standard reply has no id, and comes in the reader's language. */
-export const savedReply = z.object({ id: id.nullable(), text: z.string() });
+const savedReply = z.object({ id: id.nullable(), text: z.string() });
 
 export const hostingRoutes = {
   listThreads: route({

@@ -10,7 +10,7 @@ import { eventSummary } from "./events";
 /** A draft lives only on the phone, so the server never answers with one. */
 export const outingState = z.enum(["open", "full", "live", "settling", "settled", "cancelled"]);
 export type OutingState = z.infer<typeof outingState>;
-export const visibility = z.enum(["public", "private"]);
+const visibility = z.enum(["public", "private"]);
 
 /** What a card shows. */
 export const outingSummary = z.object({
@@ -95,13 +95,12 @@ export const outingChanges = outingFields
   })
   .partial();
 
-export const cancellation = z.object({
+const cancellation = z.object({
   cutOffAt: instant.nullable(),
   depositRefundFen: z.int(),
   depositForfeitFen: z.int(),
   shares: z.array(z.object({ person, refundFen: z.int() })),
 });
-export type Cancellation = z.input<typeof cancellation>;
 
 export const inviteCode = token(64);
 

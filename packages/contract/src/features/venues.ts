@@ -54,9 +54,8 @@ export const venueSummary = z.object({
   address: z.string(),
   timeZone: z.string(),
 });
-export type VenueSummary = z.input<typeof venueSummary>;
 
-export const venue = venueSummary.extend({
+const venue = venueSummary.extend({
   layoutJson: layout.nullable(),
   workingHours: workingHours.nullable(),
   cutOffHours: z.int(),

@@ -1,6 +1,6 @@
 import { limits } from "../core/limits";
 
-export type ParsedYuan = { fen: number } | { problem: "notAnAmount" | "tooManyDecimals" | "tooLarge" };
+type ParsedYuan = { fen: number } | { problem: "notAnAmount" | "tooManyDecimals" | "tooLarge" };
 
 const CURRENCY = /^(?:CN¥|¥|RMB|CNY)\s*|\s*(?:元|块|¥|RMB|CNY|yuan)$/gi;
 

@@ -2,7 +2,7 @@ import { sumFen } from "./money";
 
 export type SplitTerms = { shareDeposit: boolean; capFen: number | null };
 
-export type SplitMember = {
+type SplitMember = {
   userId: string;
   /** Shares and payments credited so far, less refunds. The deposit is not part of it. */
   paidFen: number;
@@ -22,7 +22,7 @@ type SplitItem = {
   claimedBy?: readonly string[];
 };
 
-export type SplitInput = SplitTerms & {
+type SplitInput = SplitTerms & {
   minSpendFen: number;
   depositFen: number;
   /** The initiator first. */
@@ -49,7 +49,7 @@ export type SplitLine = {
   nightCostFen: number;
 };
 
-export type Split = { subtotalFen: number; totalFen: number; dueFen: number; potFen: number; lines: SplitLine[] };
+type Split = { subtotalFen: number; totalFen: number; dueFen: number; potFen: number; lines: SplitLine[] };
 
 // Every head count up to 30 divides this, so consumption stays exact until the one floor.
 const SCALE = 2_329_089_562_800n;

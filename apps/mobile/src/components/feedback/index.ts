@@ -3,7 +3,6 @@ export { confirm } from "./confirm";
 export { ListFrame } from "./ListFrame";
 export { LoadFailure } from "./LoadFailure";
 export { Placard } from "./Placard";
-export { PullToRefresh } from "./PullToRefresh";
 export { QueryFrame } from "./QueryFrame";
 export { Skeleton } from "./Skeleton";
 export { SkeletonCards } from "./SkeletonCards";

@@ -21,7 +21,7 @@ export const profileChanged = signal<{ userId: string; avatarUrl: string | null 
 /** The account is about to be anonymised. Listeners remove what they keep about it, or refuse. */
 export const accountClosing = signal<{ userId: string }>("account closing");
 
-export function toUser(row: UserRow, now: Date) {
+function toUser(row: UserRow, now: Date) {
   return {
     ...row,
     phone: row.phone ?? "",

@@ -52,7 +52,7 @@ export async function loadFigures(scope: Scope, outing: OutingRecord) {
 }
 
 export type Figures = Awaited<ReturnType<typeof loadFigures>>;
-export type MemberFigures = Figures["split"][number];
+type MemberFigures = Figures["split"][number];
 
 export function workingOf({ totals, split }: Figures, { agreedTerms, writtenOffFen, ...line }: MemberFigures): Working {
   return { ...totals, ...line, memberCount: split.length };

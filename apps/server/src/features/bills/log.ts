@@ -6,7 +6,7 @@ import { loadPeople } from "../accounts/people";
 import { requireInsider } from "../outings/access";
 import { loadOuting } from "../outings/records";
 
-export type LogDetails = {
+type LogDetails = {
   itemId?: string;
   before?: ItemFields;
   after?: ItemFields;

@@ -6,7 +6,7 @@ import type { Scope } from "../../platform/scope";
 import { loadPeople } from "../accounts/people";
 
 export type MessageRow = Selectable<Tables["messages"]>;
-export type ServedMessage = z.output<typeof message>;
+type ServedMessage = z.output<typeof message>;
 
 /** One way only: whoever is blocked still reads the blocker, and so learns nothing. */
 export const hasBlocked = (readerId: unknown, senderId: unknown) =>

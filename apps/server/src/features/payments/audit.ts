@@ -6,7 +6,7 @@ import { providedTo, slot } from "../../platform/slots";
 import { statementPage, type StatementEntry } from "./protocol";
 
 /** Gives a sentence for each thing that is wrong. All checks see one snapshot of the database. */
-export type AuditCheck = (scope: Scope) => Promise<string[]>;
+type AuditCheck = (scope: Scope) => Promise<string[]>;
 export const auditChecks = slot<AuditCheck>("audit checks");
 
 const MAX_PROBLEMS = 200;

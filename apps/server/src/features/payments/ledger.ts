@@ -5,7 +5,7 @@ import { newId } from "../../platform/ids";
 import type { Work } from "../../platform/scope";
 import type { OrderRow } from "./schema";
 
-export type LedgerEntry = Omit<Insertable<Tables["ledger"]>, "id" | "at">;
+type LedgerEntry = Omit<Insertable<Tables["ledger"]>, "id" | "at">;
 
 const insertEntry = inserter("ledger");
 

@@ -1,7 +1,7 @@
 import { splitBill, type Bill, type BillItem, type ItemFields } from "@nightlife/contract";
 
 type BillLine = Bill["split"][number];
-export type SplitChoice = { shareDeposit: boolean; capFen: number | null; leftOut: string[] };
+type SplitChoice = { shareDeposit: boolean; capFen: number | null; leftOut: string[] };
 
 export const amountOf = ({ qty, unitFen }: ItemFields) => qty * unitFen;
 

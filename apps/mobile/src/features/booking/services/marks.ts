@@ -29,7 +29,7 @@ const LOOK_OF_STATE = { free: "free", held: "held", locked: "taken", sold: "take
 export const tableLook = (table: Table): Look => (table.bookingId ? "mine" : LOOK_OF_STATE[table.state]);
 export const seatLook = (seat: Seat): Look => (seat.mine ? "mine" : LOOK_OF_STATE[seat.state]);
 
-export type Focus = { kind: PlaceKind; filter: TableFilter; tierId: string | null; pendingSeatIds: string[] };
+type Focus = { kind: PlaceKind; filter: TableFilter; tierId: string | null; pendingSeatIds: string[] };
 
 export function marksOf({ tables, seats }: VenueMap, plan: Plan, focus: Focus): Mark[] {
   const marks: Mark[] = [];

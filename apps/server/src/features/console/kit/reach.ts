@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { idCursor, toPage } from "../../../platform/paging";
 import type { Visit } from "./route";
 
-export const ROWS_PER_PAGE = 50;
+const ROWS_PER_PAGE = 50;
 
 /** An SQL condition: the venue in this column is one that the visitor may see. */
 export const inReach = ({ viewer }: Visit, column: string) =>
