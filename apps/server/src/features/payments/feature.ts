@@ -6,7 +6,7 @@ import { transact } from "../../platform/scope";
 import { acceptOnlySigned } from "../../platform/signedHttp";
 import { audit } from "./audit";
 import { abandonOrder, placeOrder, quoteOrder } from "./ordering";
-import { getOrder, listOrders, viewOrder } from "./orderViews";
+import { getOrder, listOrders, toOrder, viewOrder } from "./orderViews";
 import { applyCallback } from "./outcomes";
 import { callback, CALLBACK_PATH } from "./protocol";
 import { askProvider, lapseOrders } from "./reconciliation";
@@ -30,7 +30,9 @@ export const payments: Feature = {
     read(api.quoteOrder, ({ platform }, { viewer, body }) =>
       transact(platform, (work) => quoteOrder(work, viewer, body)),
     ),
-    write(api.placeOrder, (work, { viewer, body, origin }) => placeOrder(work, viewer, body, origin)),
+    write(api.placeOrder, async (work, { viewer, body, origin }) =>
+      toOrder(work, await placeOrder(work, viewer, body), origin),
+    ),
     write(api.abandonOrder, async (work, { viewer, params, origin }) =>
       viewOrder(work, await abandonOrder(work, viewer.id, params.id), origin),
     ),

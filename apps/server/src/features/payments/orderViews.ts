@@ -37,8 +37,26 @@ export const selectRefunds = ({ db }: Scope) =>
     .select("orders.userId")
     .orderBy("refunds.id");
 
-/** Loads what these orders are shown with, and gives the way to show each. */
-export async function presenter(scope: Scope, rows: OrderRow[], origin: string) {
+type Details = { order: OrderRow; event: ServedEvent; refunds?: z.output<typeof refund>[] };
+
+export function toOrder(
+  scope: Scope,
+  { order: row, event, refunds = [] }: Details,
+  origin: string,
+): z.output<typeof order> {
+  const lapsed = row.state === "pending" && row.expiresAt <= scope.now;
+  return {
+    ...row,
+    ...(lapsed && { state: "failed", failure: "lapsed" }),
+    event,
+    discountFen: row.faceFen - row.amountFen,
+    refundedFen: Math.min(row.returnedFen, row.amountFen),
+    refunds,
+    payUrl: row.state === "pending" && !lapsed ? payUrlOf(scope, row, event, origin) : null,
+  };
+}
+
+async function presenter(scope: Scope, rows: OrderRow[], origin: string) {
   const eventOf = await loadEvents(
     scope,
     rows.map(({ eventId }) => eventId),
@@ -47,20 +65,8 @@ export async function presenter(scope: Scope, rows: OrderRow[], origin: string) 
   const refunds =
     charged.length === 0 ? [] : await selectRefunds(scope).where("orderId", "=", anyOf(charged)).execute();
   const refundsOf = groupBy(refunds.map(toRefund), ({ orderId }) => orderId);
-
-  return (row: OrderRow): z.output<typeof order> => {
-    const event = eventOf(row.eventId);
-    const lapsed = row.state === "pending" && row.expiresAt <= scope.now;
-    return {
-      ...row,
-      ...(lapsed && { state: "failed", failure: "lapsed" }),
-      event,
-      discountFen: row.faceFen - row.amountFen,
-      refundedFen: Math.min(row.returnedFen, row.amountFen),
-      refunds: refundsOf.get(row.id) ?? [],
-      payUrl: row.state === "pending" && !lapsed ? payUrlOf(scope, row, event, origin) : null,
-    };
-  };
+  return (row: OrderRow) =>
+    toOrder(scope, { order: row, event: eventOf(row.eventId), refunds: refundsOf.get(row.id) }, origin);
 }
 
 export const viewOrder = async (scope: Scope, row: OrderRow, origin: string) =>

@@ -8,7 +8,7 @@ import type { Viewer } from "../../platform/viewer";
 import { discountFor, takeCoupon } from "../coupons/coupons";
 import { loadEvents } from "../events/summaries";
 import { completeOrder, failOrder } from "./outcomes";
-import { ownOrder, presenter } from "./orderViews";
+import { ownOrder } from "./orderViews";
 import { FIRST_CHECK_SECONDS } from "./reconciliation";
 import type { OrderRow } from "./schema";
 import { sellerOf } from "./sellers";
@@ -18,7 +18,8 @@ const insertOrder = inserter("orders");
 async function price(work: Work, buyer: Viewer, request: OrderRequest) {
   const purchase = purchaseSchema.parse(request);
   const offer = await sellerOf(work.platform, purchase.kind).offer(work, buyer, purchase);
-  return { ...offer, purchase, faceFen: sumFen(offer.lines.map(({ qty, unitFen }) => qty * unitFen)) };
+  const event = (await loadEvents(work, [offer.eventId]))(offer.eventId);
+  return { ...offer, purchase, event, faceFen: sumFen(offer.lines.map(({ qty, unitFen }) => qty * unitFen)) };
 }
 
 export async function quoteOrder(work: Work, buyer: Viewer, request: OrderRequest) {
@@ -27,7 +28,7 @@ export async function quoteOrder(work: Work, buyer: Viewer, request: OrderReques
     faceFen,
     lines,
     subject,
-    eventId,
+    event,
     outingId = null,
     heldUntil = null,
     cutOffAt = null,
@@ -44,15 +45,14 @@ export async function quoteOrder(work: Work, buyer: Viewer, request: OrderReques
   const discountFen = couponId
     ? await discountFor(work, { couponId, userId: buyer.id, faceFen, orderId: pending?.id })
     : 0;
-  const event = (await loadEvents(work, [eventId]))(eventId);
   const amounts = { faceFen, discountFen, amountFen: faceFen - discountFen };
   return { kind, lines, ...amounts, event, outingId, heldUntil, cutOffAt, pendingOrderId: pending?.id ?? null };
 }
 
-export async function placeOrder(work: Work, buyer: Viewer, request: OrderRequest, origin: string) {
+export async function placeOrder(work: Work, buyer: Viewer, request: OrderRequest) {
   const { now } = work;
   const { kind, returnTo, expectedAmountFen } = request;
-  const { faceFen, subject, eventId, outingId = null, ...offer } = await price(work, buyer, request);
+  const { faceFen, subject, event, eventId, outingId = null, ...offer } = await price(work, buyer, request);
   const offered = request.couponId && { couponId: request.couponId, userId: buyer.id, faceFen };
   const amountFen = faceFen - (offered ? await discountFor(work, offered) : 0);
   if (expectedAmountFen !== undefined && expectedAmountFen !== amountFen)
@@ -80,10 +80,9 @@ export async function placeOrder(work: Work, buyer: Viewer, request: OrderReques
   });
 
   if (order.couponId) await takeCoupon(work, order.couponId, order.id, order.expiresAt);
-  const present = await presenter(work, [order], origin);
   // Last, since other buyers may wait on what it locks until the commit.
   await sellerOf(work.platform, kind).reserve?.(work, order);
-  return present(amountFen === 0 ? await completeOrder(work, order, null) : order);
+  return { order: amountFen === 0 ? await completeOrder(work, order, null) : order, event };
 }
 
 export async function abandonOrder(work: Work, userId: string, id: string): Promise<OrderRow> {
