@@ -1,6 +1,7 @@
 import type { Outing } from "@nightlife/contract";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Column, Icon, Row, Tappable, Text } from "../../../components/ui";
+import { sizes } from "../../../constants/tokens";
 import { useDates } from "../../../hooks";
 import { go } from "../../../navigation";
 import { EventPoster } from "../../events/components/EventPoster";
@@ -23,7 +24,7 @@ export function OutingHero({ outing }: OutingHeroProps) {
       </Column>
       <Tappable role="link" onPress={() => go.to("Event", { eventId: event.id })}>
         <Row gap="md">
-          <EventPoster event={event} aspectRatio={1} />
+          <EventPoster event={event} width={sizes.control} />
           <Column gap="none" grow>
             <Text bold numberOfLines={2}>
               {event.title}
