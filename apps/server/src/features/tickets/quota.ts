@@ -115,26 +115,21 @@ const deleteHold = prepared(({ db }, hold: { userId: string; eventId: string; ti
   db
     .deleteFrom("quotaHolds")
     .where((eb) => eb.and(hold))
-    .returning("qty"),
+    .returning(["qty", "heldUntil"]),
 );
 
+// It answers nothing, so it leaves with the commit, and the tier's other buyers hardly wait for its row.
 const addToSold = prepared(
-  (_scope, { tierId, qty }: Unseated) =>
-    sql`update ticket_tiers set sold = sold + ${qty} where id = ${tierId} and sold + ${qty} <= quota returning id`,
+  (_scope, { tierId, qty }: Unseated) => sql`update ticket_tiers set sold = sold + ${qty} where id = ${tierId}`,
 );
 
-/** Turns the buyer's hold into a sale. Late money, whose hold is gone, takes what is left like a new order. */
+/** Turns the buyer's hold into a sale. Late money takes what is left like a new order, as the quota may be lower by now. */
 export async function sellQuota(work: Work, { userId, eventId }: OrderRow, { tierId, qty }: Unseated): Promise<void> {
-  const [{ name }, [hold]] = await Promise.all([
-    loadTier(work, userId, tierId),
-    deleteHold(work, { userId, eventId, tierId }),
-  ]);
-  const held = hold?.qty ?? 0;
-  if (held < qty) await takeStock(work, userId, { tierId, qty: qty - held });
-  else await returnStock(work, { tierId, qty: held - qty });
-
-  // Operations may have lowered the quota under the hold.
-  if ((await addToSold(work, { tierId, qty })).length === 0) refuseShortage(name, 0);
+  const [, [hold]] = await Promise.all([loadTier(work, userId, tierId), deleteHold(work, { userId, eventId, tierId })]);
+  const kept = hold && hold.heldUntil > work.now ? Math.min(hold.qty, qty) : 0;
+  await returnStock(work, { tierId, qty: (hold?.qty ?? 0) - kept });
+  if (kept < qty) await takeStock(work, userId, { tierId, qty: qty - kept });
+  await addToSold(work, { tierId, qty });
 }
 
 export async function dropQuotaHolds(work: Work, userId: string): Promise<void> {

@@ -69,6 +69,17 @@ describe("unseated tickets", () => {
     expect(await ticketsOf(ben, event)).toMatchObject([{ state: "valid", tierName: "Floor", seatId: null }]);
   });
 
+  test("late money never takes the place of a running hold, once the quota is lower", async () => {
+    const event = await eventWith({ quota: 2 });
+    const anas = await order(ana, some(event));
+    world.platform.clock.offsetMs += 601_000;
+    const bens = await order(ben, some(event));
+    await world.platform.db.updateTable("ticketTiers").set({ quota: 1 }).where("eventId", "=", event.id).execute();
+    for (const placed of [anas, bens]) await world.submit(placed);
+
+    expect([(await orderNow(ana, anas)).state, (await orderNow(ben, bens)).state]).toEqual(["refunded", "paid"]);
+  });
+
   test("they sell until the event ends, and an order must say what it wants", async () => {
     const event = await world.event({ startsInHours: 1, hours: 1 });
     expect(await outcomeOf(order(ana, { kind: "ticket", qty: 1 }))).toBe("400 tickets_unspecified");
