@@ -2,36 +2,42 @@ import { formatYuan } from "@nightlife/contract";
 import { prepared } from "../../platform/database/prepared";
 import { newSecretCode } from "../../platform/ids";
 import { refuse } from "../../platform/refusal";
-import type { Scope } from "../../platform/scope";
 import { openThread } from "../chat/threads";
 import { announcePlace } from "../events/mapWatch";
 import { announceChange, tellParty } from "../outings/announcements";
-import { loadOuting, lockOuting, updateOuting } from "../outings/records";
+import { lockOuting, updateOuting } from "../outings/records";
 import { makeLasting, requireUpcoming } from "../outings/starting";
+import { derive, selectOutings } from "../outings/summaries";
 import type { Seller } from "../payments/sellers";
 import { clearWayTo, requireAvailable, requireRoomFor } from "./holds";
 import { planHosting, startHosting } from "./managers";
 import { lockTable, updateBooking } from "./tables";
 import { dropWishes } from "./wishes";
 
-const selectOwnBooking = prepared(({ db }, own: { id: string; initiatorId: string }) =>
+const bookingById = prepared(({ db }, { id }: { id: string }) =>
   db
     .selectFrom("bookings")
-    .select(["id", "outingId", "tableId", "eventId", "tableLabel", "capacity", "depositFen"])
-    .where((eb) => eb.and(own)),
+    .select(["id", "tableId", "eventId", "tableLabel", "capacity", "depositFen"])
+    .where("id", "=", id),
 );
 
-async function ownBooking(scope: Scope, initiatorId: string, id: string) {
-  const [booking] = await selectOwnBooking(scope, { id, initiatorId });
-  return booking ?? refuse("not_found");
-}
+const outingOfBooking = prepared((scope, own: { id: string; initiatorId: string }) =>
+  selectOutings(scope).where(
+    "outings.id",
+    "=",
+    scope.db
+      .selectFrom("bookings")
+      .select("outingId")
+      .where((eb) => eb.and(own)),
+  ),
+);
 
 export const depositSeller: Seller<"deposit"> = {
   kind: "deposit",
 
-  async offer(work, buyer, { bookingId }) {
-    const { id, outingId } = await ownBooking(work, buyer.id, bookingId);
-    const outing = await loadOuting(work, outingId);
+  async offer(work, buyer, { bookingId: id }) {
+    const [row = refuse("not_found")] = await outingOfBooking(work, { id, initiatorId: buyer.id });
+    const outing = derive(row, work.now);
     const { booking } = outing;
     if (outing.eventStatus !== "onSale") refuse("event_not_on_sale");
     if (outing.phase !== "open") refuse("outing_over");
@@ -41,15 +47,23 @@ export const depositSeller: Seller<"deposit"> = {
       subject: `deposit ${id}`,
       lines: [{ label: booking.table.label, qty: 1, unitFen: booking.table.depositFen }],
       eventId: outing.eventId,
-      outingId,
+      outingId: outing.id,
       heldUntil: booking.heldUntil,
       cutOffAt: booking.cutOffAt,
     };
   },
 
-  async fulfil(work, { id: depositOrderId, userId, purchase }) {
-    const booking = await ownBooking(work, userId, purchase.bookingId);
-    const [before, table] = await Promise.all([lockOuting(work, booking.outingId), lockTable(work, booking.tableId)]);
+  async fulfil(work, { id: depositOrderId, userId, outingId, purchase }) {
+    const [[booking = refuse("not_found")], before] = await Promise.all([
+      bookingById(work, { id: purchase.bookingId }),
+      lockOuting(work, outingId ?? refuse("not_found")),
+    ]);
+    // A refusal undoes the outing's chat too, so opening it needn't wait for the checks.
+    const [table, lasting, hosting] = await Promise.all([
+      lockTable(work, booking.tableId),
+      makeLasting(work, before),
+      planHosting(work, before),
+    ]);
     requireRoomFor(before, booking);
     requireAvailable(table, userId);
     // Within the hold the table is theirs, even if the doors opened while they paid. Later it is a new purchase.
@@ -59,7 +73,6 @@ export const depositSeller: Seller<"deposit"> = {
       await clearWayTo(work, table, userId);
     }
 
-    const [lasting, hosting] = await Promise.all([makeLasting(work, before), planHosting(work, before)]);
     await updateBooking(work, {
       id: booking.id,
       state: "locked",

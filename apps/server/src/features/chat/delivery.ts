@@ -35,7 +35,7 @@ type Heard = MessageRow & { listeners: Listener[] };
 function deliver(platform: Platform, name: "message:new" | "message:changed", row: Heard, sender: Person | null) {
   for (const blocked of [false, true]) {
     const rooms = roomsOf(row.listeners.filter((listener) => listener.blocked === blocked));
-    emitNow(platform, rooms, name, toMessage({ ...row, blocked }, sender));
+    if (rooms.length > 0) emitNow(platform, rooms, name, toMessage({ ...row, blocked }, sender));
   }
 }
 

@@ -13,10 +13,8 @@ import { queueRefund } from "./refunds";
 import type { OrderRow } from "./schema";
 import { sellerOf } from "./sellers";
 
-/** Books the money and hands over the thing, or refuses. With nothing to pay there is no payment. */
-export async function completeOrder(work: Work, order: OrderRow, paymentId: string | null): Promise<OrderRow> {
+async function bookAndFulfil(work: Work, order: OrderRow, paymentId: string | null): Promise<OrderRow> {
   const { id, userId, couponId, faceFen, amountFen } = order;
-  if (!(await pinAccount(work, userId))) refuse("account_suspended");
   if (couponId) {
     await discountFor(work, { couponId, userId, faceFen, orderId: id });
     await takeCoupon(work, couponId, id, null);
@@ -34,6 +32,12 @@ export async function completeOrder(work: Work, order: OrderRow, paymentId: stri
   });
   await sellerOf(work.platform, order.kind).fulfil(work, paid);
   return paid;
+}
+
+/** Books the money and hands over the thing, or refuses. With nothing to pay there is no payment. */
+export async function completeOrder(work: Work, order: OrderRow, paymentId: string | null): Promise<OrderRow> {
+  const [active, paid] = await Promise.all([pinAccount(work, order.userId), bookAndFulfil(work, order, paymentId)]);
+  return active ? paid : refuse("account_suspended");
 }
 
 /** Only a pending order fails, so a stale "failed" never undoes "paid". Any hold stays until it runs out. */

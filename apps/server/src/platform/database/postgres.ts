@@ -2,7 +2,8 @@ import pg from "pg";
 import { NUMBER_TYPES, type ConnectionPool } from "./connection";
 import { pipelined } from "./pipeline";
 
-const POOL_SIZE = 16;
+// One process can't keep more busy, and buyers wait their turn more cheaply here than on a locked row.
+const POOL_SIZE = 10;
 
 for (const type of Object.values(NUMBER_TYPES)) pg.types.setTypeParser(type, Number);
 

@@ -13,7 +13,7 @@ class CamelCaseRows extends CamelCasePlugin {
   }
 }
 
-export const camelCaseRows = new CamelCaseRows();
+export const camelCaseRows = new CamelCaseRows({ maintainNestedObjectKeys: true });
 
 class SnakeCaseCompiler extends PostgresQueryCompiler {
   protected override sanitizeIdentifier(name: string): string {
