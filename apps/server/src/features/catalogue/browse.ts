@@ -1,5 +1,5 @@
 import type { EventFilters } from "@nightlife/contract";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import { groupBy } from "../../platform/collections";
 import { idCursor, toPage, type PageQuery } from "../../platform/paging";
 import type { Scope } from "../../platform/scope";
@@ -43,15 +43,23 @@ export async function listEvents(scope: Scope, viewerId: string, { city, date, q
   return toPage(events, page, ({ id }) => id);
 }
 
+/** A column's values after `start`, each once. It hops along an index, however many rows share a value. */
+const distinctAfter = (start: RawBuilder<unknown>, next: RawBuilder<unknown>) => sql<string[]>`array(
+  with recursive hop(value, found) as (
+    select ${start}, false union all select (${next}), true from hop where value is not null)
+  select value from hop where found and value is not null)`;
+
 export function getEventChoices({ db, now }: Scope) {
-  const cities = sql<string[]>`array(
-    select distinct city from venues where exists (select from events where venue_id = venues.id and ${onSaleAt(now)} offset 0) order by city)`;
-  // It hops from each night to the next, however many events a night has. Three days back is early enough in any zone.
-  const nights = sql<string[]>`array(
-    with recursive hop(night, found) as (
-      select to_char(${earliestStartAt(now)} - interval '3 days', 'YYYY-MM-DD'), false
-      union all
-      select (select min(night) from events where night > hop.night and ${onSaleAt(now)}), true from hop where night is not null)
-    select night from hop where found and night is not null)`;
+  const cities = distinctAfter(
+    sql`''`,
+    sql`select city from venues
+      where city > hop.value and exists (select from events where venue_id = venues.id and ${onSaleAt(now)} offset 0)
+      order by city limit 1`,
+  );
+  const nights = distinctAfter(
+    // Three days back is early enough in any zone.
+    sql`to_char(${earliestStartAt(now)} - interval '3 days', 'YYYY-MM-DD')`,
+    sql`select min(night) from events where night > hop.value and ${onSaleAt(now)}`,
+  );
   return db.selectNoFrom([cities.as("cities"), nights.as("nights")]).executeTakeFirstOrThrow();
 }

@@ -115,8 +115,10 @@ test("Recommended ranks my city's events by what I saved, then by hotScore", asy
   await save(cleo, past);
   await world.advance(3600);
 
-  expect(await titlesOf(api.listRecommended, {}, cleo)).toEqual(["Same performer", "Same venue", "Hot", "Quiet"]);
-  expect(await titlesOf(api.listRecommended, { cursor: "3" }, cleo)).toEqual(["Quiet"]);
+  const ranking = ["Same performer", "Same venue", "Hot", "Quiet"];
+  expect(await titlesOf(api.listRecommended, {}, cleo)).toEqual(ranking);
+  for (const [place, title] of ranking.entries())
+    expect(await titlesOf(api.listRecommended, { cursor: String(place), limit: 1 }, cleo)).toEqual([title]);
 });
 
 test("hotScore follows saves, sales, joins and the boost", async () => {

@@ -6,7 +6,8 @@ import { accountClosing } from "../accounts/users";
 import { getEventChoices, listEvents } from "./browse";
 import { boostEvent, rescoreEvents } from "./hotScore";
 import { migrations } from "./schema";
-import { forgetSavedEvents, listRecommended, listWantToGo, saveEvent, unsaveEvent } from "./wantToGo";
+import { listRecommended } from "./recommended";
+import { forgetSavedEvents, listWantToGo, saveEvent, unsaveEvent } from "./wantToGo";
 
 export const catalogue: Feature = {
   migrations,

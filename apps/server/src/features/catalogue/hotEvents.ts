@@ -5,6 +5,7 @@ import { onSaleAt, selectListed, toListed } from "./listed";
 import { inCity } from "./search";
 
 const HOT_EVENTS = 10;
+export const HOTTEST_FIRST = sql`events.hot_score desc, events.starts_at, events.id`;
 
 /** The most popular events on sale, those of the viewer's city first. */
 export async function listHotEvents(scope: Scope, viewer: Pick<Viewer, "id" | "city">) {
@@ -12,9 +13,7 @@ export async function listHotEvents(scope: Scope, viewer: Pick<Viewer, "id" | "c
     selectListed(scope, viewer.id)
       .where(onSaleAt(scope.now))
       .where(where)
-      .orderBy("events.hotScore", "desc")
-      .orderBy("events.startsAt")
-      .orderBy("events.id")
+      .orderBy(HOTTEST_FIRST)
       .limit(count)
       .execute();
   const local = await hottest(inCity(viewer.city), HOT_EVENTS);

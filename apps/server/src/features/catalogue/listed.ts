@@ -1,4 +1,5 @@
 import { sql, type InferResult } from "kysely";
+import { numberCursor, toPage, type PageQuery } from "../../platform/paging";
 import type { Scope } from "../../platform/scope";
 import { selectEvents, toEventSummary } from "../events/summaries";
 
@@ -23,3 +24,14 @@ export const upcomingAt = (now: Date) =>
 
 export const toListed = ({ now }: Scope, rows: InferResult<ReturnType<typeof selectListed>>) =>
   rows.map((row) => toEventSummary(row, now));
+
+/** One person's ranking has no stable key to page by, and is short. */
+export async function rankedPage(scope: Scope, ranked: ReturnType<typeof selectListed>, page: PageQuery) {
+  const offset = numberCursor(page) ?? 0;
+  const rows = await ranked
+    .orderBy("events.id")
+    .offset(offset)
+    .limit(page.limit + 1)
+    .execute();
+  return toPage(toListed(scope, rows), page, () => offset + page.limit);
+}

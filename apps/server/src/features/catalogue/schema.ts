@@ -29,4 +29,11 @@ export const migrations = {
     create index on events ((ends_at - starts_at)) where status = 'onSale';
     create index on events (night) include (ends_at) where status = 'onSale';
   `,
+  // Many events share a start or a score. With each list's whole order in an index, a page reads no more than a page.
+  "2130-whole-orders": `
+    drop index events_starts_at_idx, events_hot_score_idx;
+    create index on events (starts_at, id) where status = 'onSale';
+    create index on events (hot_score desc, starts_at, id) where status = 'onSale';
+    create index on venues (city);
+  `,
 };

@@ -28,7 +28,7 @@ const seatsLeftAt = (now: Date) => sql<number>`greatest(0, least(outings.max_peo
 const shareFen = sql<number>`case when outings.shares_enabled
   then (bookings.deposit_fen + bookings.capacity - 1) / bookings.capacity else 0 end`;
 
-const SOONEST = sql`events.starts_at, outings.id`;
+const SOONEST = sql`events.starts_at, events.id, outings.id`;
 
 /** The ids of those that match, soonest first. PostgreSQL drops the left joins that no filter uses. */
 async function matching(scope: Scope, viewerId: string, asked: OutingFilters) {
