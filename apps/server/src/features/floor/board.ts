@@ -2,6 +2,7 @@ import { nightOf, type FloorTable } from "@nightlife/contract";
 import { addDays } from "date-fns/addDays";
 import { subHours } from "date-fns/subHours";
 import { sql } from "kysely";
+import { groupBy } from "../../platform/collections";
 import type { Scope } from "../../platform/scope";
 import type { Actor } from "../accounts/adminLog";
 import { loadPeople } from "../accounts/people";
@@ -62,15 +63,18 @@ export async function getBoard(scope: Scope, viewer: Actor) {
     scope,
     rows.flatMap(({ initiatorId, managerId }) => [initiatorId, managerId]),
   );
-  const tables = rows.map((row) => ({
-    ...row,
-    event: eventOf(row.eventId),
-    period: periodOf(eventOf(row.eventId), scope.now),
-    started: eventOf(row.eventId).startsAt <= scope.now,
-    initiator: personOf(row.initiatorId),
-    manager: row.managerId ? personOf(row.managerId) : null,
-    mine: row.managerId === viewer.id,
-  }));
+  // Working in a time zone is slow, so it is done once for each event.
+  const tables = [...groupBy(rows, ({ eventId }) => eventId)].flatMap(([eventId, booked]) => {
+    const event = eventOf(eventId);
+    const night = { event, period: periodOf(event, scope.now), started: event.startsAt <= scope.now };
+    return booked.map((row) =>
+      Object.assign(row, night, {
+        initiator: personOf(row.initiatorId),
+        manager: row.managerId ? personOf(row.managerId) : null,
+        mine: row.managerId === viewer.id,
+      }),
+    );
+  });
   return {
     tables: tables.sort((a, b) => +a.event.startsAt - +b.event.startsAt || byLabel.compare(a.tableLabel, b.tableLabel)),
   };
