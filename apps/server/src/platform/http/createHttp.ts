@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
@@ -67,6 +68,13 @@ export async function equipHttp(app: FastifyInstance, platform: Platform): Promi
     });
   }
 
+  // For the API's answers. The lightest level does nearly all that a heavier one would to JSON.
+  await app.register(compress, {
+    global: false,
+    encodings: ["gzip"],
+    threshold: 2000,
+    zlibOptions: { level: 1, chunkSize: 2 ** 17 },
+  });
   await app.register(cookie, { secret: platform.config.secret, parseOptions: { httpOnly: true, secure: https } });
   // Helmet's Fastify plugin would work the headers out again for every request.
   const setSafeHeaders = helmet({

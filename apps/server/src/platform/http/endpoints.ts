@@ -80,6 +80,7 @@ export function mountEndpoint(
       response: { 200: route.response, "4xx": errorBody },
     },
     validatorCompiler: () => () => true,
+    compress: {},
     // Before the body is read, so that a stranger can't make the server take an upload.
     async onRequest(request) {
       if (route.access === "public") return;
