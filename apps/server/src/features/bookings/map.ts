@@ -30,8 +30,8 @@ type TierSeats = {
 async function seatsOf({ db, now }: Scope, viewerId: string, eventId: string): Promise<ServedMap["seats"]> {
   // A few long lists are read faster than thousands of rows.
   const tiers = await sql<TierSeats>`
-    select tier_id, json_agg(id order by position) as ids, json_agg(label order by position) as labels,
-      json_agg(sold order by position) as sold,
+    select tier_id, json_agg(id order by position, id) as ids, json_agg(label order by position, id) as labels,
+      json_agg(sold order by position, id) as sold,
       json_object_agg(id, json_build_object('by', held_by, 'until', held_until)) filter (where held_until > ${now}) as holds
     from seats where event_id = ${eventId} group by tier_id order by tier_id`.execute(db);
   return tiers.rows.flatMap(({ tierId, ids, labels, sold, holds }) =>
