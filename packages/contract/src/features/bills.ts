@@ -23,8 +23,6 @@ export const billItem = itemFacts.extend({
   addedAt: instant,
   /** Empty when the item is a common cost. */
   forUserIds: z.array(id),
-  /** Those of `forUserIds` who put themselves on it, and so agreed to it. */
-  claimedBy: z.array(id),
   /** Members whose question the manager has not yet answered. */
   questionedBy: z.array(id),
   edited: z.boolean(),

@@ -13,21 +13,13 @@ type SplitMember = {
   paysAgreedPart: boolean;
 };
 
-type SplitItem = {
-  qty: number;
-  unitFen: number;
-  /** An item that is for nobody in particular is a common cost. */
-  forUserIds: readonly string[];
-  /** Those of them who put themselves on it. */
-  claimedBy?: readonly string[];
-};
-
 type SplitInput = SplitTerms & {
   minSpendFen: number;
   depositFen: number;
   /** The initiator first. */
   members: readonly SplitMember[];
-  items: readonly SplitItem[];
+  /** An item that is for nobody in particular is a common cost. */
+  items: readonly { qty: number; unitFen: number; forUserIds: readonly string[] }[];
 };
 
 export type SplitLine = {
@@ -87,21 +79,6 @@ function consumption({ members, items }: SplitInput, totalFen: number) {
   }));
 }
 
-const proportionOf = (potFen: number, consumed: bigint, totalFen: number) =>
-  totalFen && Number((BigInt(potFen) * consumed) / (BigInt(totalFen) * SCALE));
-
-/** An even split under the terms that they joined on, but for the items that they put themselves on. */
-function agreedPartOf({ userId, agreedTerms }: SplitMember, input: SplitInput, totalFen: number): number {
-  const items = input.items.filter((item) => item.claimedBy?.includes(userId) && item.forUserIds.includes(userId));
-  if (items.length === 0) return evenPart(totalFen, input.depositFen, input.members.length, agreedTerms);
-
-  const members = input.members.map((member) => ({ ...member, leftOut: false }));
-  const theirs = consumption({ ...input, members, items }, totalFen).find(({ member }) => member.userId === userId);
-  const consumed = theirs ? theirs.own + theirs.common : 0n;
-  const partFen = proportionOf(potOf(totalFen, input.depositFen, agreedTerms), consumed, totalFen);
-  return Math.min(partFen, agreedTerms.capFen ?? Infinity);
-}
-
 /** The one formula behind every bill, preview and request. docs/money.md works through it. */
 export function splitBill(input: SplitInput): Split {
   const { minSpendFen, depositFen, items, capFen } = input;
@@ -111,8 +88,8 @@ export function splitBill(input: SplitInput): Split {
   const depositOffPotFen = totalFen - potFen;
 
   const parts = consumption(input, totalFen).map(({ member, own, common }) => {
-    const proportionalFen = proportionOf(potFen, own + common, totalFen);
-    const agreedPartFen = agreedPartOf(member, input, totalFen);
+    const proportionalFen = totalFen && Number((BigInt(potFen) * (own + common)) / (BigInt(totalFen) * SCALE));
+    const agreedPartFen = evenPart(totalFen, depositFen, input.members.length, member.agreedTerms);
     return {
       userId: member.userId,
       paidFen: member.paidFen,

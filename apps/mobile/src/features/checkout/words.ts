@@ -53,7 +53,7 @@ export const checkoutWords = defineWords({
       likely: "Your likely total",
       likelyDetail: "At the minimum spend, share included",
       whenFull: "If every place is taken",
-      promise: "You never have to pay more than an even split on these terms, apart from items that you claim.",
+      promise: "You never have to pay more than an even split on these terms.",
     },
     coupon: {
       title: "Coupon",
@@ -191,7 +191,7 @@ export const checkoutWords = defineWords({
       likely: "你的预计总花费",
       likelyDetail: "按最低消费计算，含份额",
       whenFull: "满员时",
-      promise: "除你自己认领的消费外，你最多只需按以上条件均摊。",
+      promise: "你最多只需按以上条件均摊。",
     },
     coupon: {
       title: "优惠券",

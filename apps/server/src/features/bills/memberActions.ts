@@ -40,10 +40,7 @@ export async function assignItem(
     screen: "bill",
     id,
   });
-  // Taking someone off raises the others' portions, which is no longer what they claimed.
-  const standing = dropped.length > 0 ? [] : item.claimedBy;
-  const claimedBy = userId === outing.initiatorId ? standing : [...standing, userId];
-  return publishItem(work, outing, await saveItem(work, item, { forUserIds, claimedBy }));
+  return publishItem(work, outing, await saveItem(work, item, { forUserIds }));
 }
 
 export async function questionItem(work: Work, userId: string, { id, itemId }: ItemRef) {

@@ -13,7 +13,6 @@ declare module "../../platform/database/tables" {
       addedBy: string;
       addedAt: Date;
       forUserIds: Generated<string[]>;
-      claimedBy: Generated<string[]>;
       questionedBy: Generated<string[]>;
       edited: Generated<boolean>;
       voided: Generated<boolean>;
@@ -105,5 +104,4 @@ export const migrations = {
     create index on payment_requests (payer_id);
     create unique index one_open_request_a_member on payment_requests (outing_id, payer_id) where state = 'open';
   `,
-  "2000-claims": `alter table bill_items add column claimed_by uuid[] not null default '{}'`,
 };

@@ -31,8 +31,7 @@ export function ItemSheet({ bill, item, onClose }: ItemSheetProps) {
   const live = bill.state === "live";
   const canAssign = live && bill.viewer.role === "initiator";
   const canClaim = live && bill.viewer.role === "member" && !item.forUserIds.includes(me.id);
-  const claimed = { forUserIds: [...chosen, me.id], claimedBy: [me.id] };
-  const preview = withItem(bill, { ...item, ...(canClaim ? claimed : { forUserIds: chosen }) });
+  const preview = withItem(bill, { ...item, forUserIds: canClaim ? [...chosen, me.id] : chosen });
   const myNight = ({ split }: Bill) => formatYuan(split.find(({ userId }) => userId === me.id)?.nightCostFen ?? 0);
   const edited = canAssign && !isSameSet(chosen, item.forUserIds);
   const asked = item.questionedBy.includes(me.id);
