@@ -102,3 +102,19 @@ for (const [look, options] of Object.entries(LOOKS)) {
     expect(faults).toEqual([]);
   });
 }
+
+test("a link to a staff page, or to something that is gone, offers the way back", async ({ openApp }) => {
+  const [[guest], , , [, staffPages]] = tours;
+  const page = await openApp(guest, "me");
+  await expect(page.getByRole("tablist")).toBeVisible();
+  const links = [
+    ...Object.entries(staffPages).map((target) => [addressOf(...target), "This page is for venue staff"]),
+    [addressOf("Outing", { outingId: crypto.randomUUID() }), "This isn't available"],
+  ];
+  for (const [address, title] of links) {
+    await moveTo(page, address);
+    await expect(page.getByText(title)).toBeVisible();
+    await page.getByText("Back", { exact: true }).click();
+    await expect(page.getByText(title)).toBeHidden();
+  }
+});

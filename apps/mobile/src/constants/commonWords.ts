@@ -23,6 +23,7 @@ export const commonWords = defineWords({
     offlineDetail: "Showing what was last loaded",
     loadFailed: "This didn't load",
     unavailable: "This isn't available",
+    staffOnly: "This page is for venue staff",
     failure: {
       unreachable: "Can't reach the server. Check your connection and try again.",
       timeout: "The server took too long to answer. Try again.",
@@ -74,6 +75,7 @@ export const commonWords = defineWords({
     offlineDetail: "显示的是上次加载的内容",
     loadFailed: "加载失败",
     unavailable: "内容不可用",
+    staffOnly: "此页面仅供场地员工使用",
     failure: {
       unreachable: "无法连接服务器，请检查网络后重试。",
       timeout: "服务器响应超时，请重试。",

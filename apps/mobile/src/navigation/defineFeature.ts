@@ -8,6 +8,7 @@ export type PageEntry<Props> = {
   /** A key with its namespace, such as "events:title". */
   title: ParseKeys<["common", ...WordNamespace[]]>;
   load: () => Promise<ComponentType<Props>>;
+  staffOnly?: boolean;
   options?: NativeStackNavigationOptions;
 };
 

@@ -3,7 +3,6 @@ import { defineWords } from "../../services/i18n/defineWords";
 export const floorWords = defineWords({
   en: {
     title: "Floor",
-    staffOnly: "This page is for venue staff",
     board: {
       mine: "My tables",
       all: "All tables",
@@ -106,7 +105,6 @@ export const floorWords = defineWords({
   },
   zh: {
     title: "现场",
-    staffOnly: "此页面仅供场地员工使用",
     board: {
       mine: "我的桌台",
       all: "全部桌台",

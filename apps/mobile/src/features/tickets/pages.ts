@@ -12,6 +12,10 @@ export const ticketsFeature = defineFeature({
       title: "tickets:mine.title",
       load: async () => (await import("./screens/MyTicketsPage")).MyTicketsPage,
     },
-    Door: { title: "tickets:door.title", load: async () => (await import("./screens/DoorPage")).DoorPage },
+    Door: {
+      title: "tickets:door.title",
+      staffOnly: true,
+      load: async () => (await import("./screens/DoorPage")).DoorPage,
+    },
   },
 });

@@ -25,7 +25,6 @@ export const ticketsWords = defineWords({
       code: "Ticket code",
       check: "Check ticket",
       ready: "Point the camera at a ticket, or type the code under its QR.",
-      staffOnly: "The door is for venue staff",
       notChecked: "Not checked",
       outcome: {
         admitted: "Admitted",
@@ -66,7 +65,6 @@ export const ticketsWords = defineWords({
       code: "票码",
       check: "验票",
       ready: "将摄像头对准门票，或输入二维码下方的票码。",
-      staffOnly: "检票仅限场地工作人员使用",
       notChecked: "未能验票",
       outcome: {
         admitted: "已放行",

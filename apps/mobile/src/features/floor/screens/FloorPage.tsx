@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { ListFrame } from "../../../components/feedback";
 import { Button, PageFrame, SectionHeading, Segments } from "../../../components/ui";
 import { go } from "../../../navigation";
-import { StaffOnly } from "../components/StaffOnly";
 import { TableCard } from "../components/TableCard";
 import { UnsentCard } from "../components/UnsentCard";
 import { useBoard } from "../hooks/useBoard";
@@ -21,7 +20,7 @@ const rowsOf = (tables: FloorTable[]) =>
     return within.length > 0 ? [period, ...within] : [];
   });
 
-function Board() {
+export function FloorPage() {
   const { t } = useTranslation("floor");
   const board = useBoard();
   const unsent = useUnsentItems();
@@ -73,13 +72,5 @@ function Board() {
         }}
       />
     </PageFrame>
-  );
-}
-
-export function FloorPage() {
-  return (
-    <StaffOnly>
-      <Board />
-    </StaffOnly>
   );
 }

@@ -6,7 +6,6 @@ import { Button, PageFrame } from "../../../components/ui";
 import { useDates, useWrite } from "../../../hooks";
 import { go } from "../../../navigation";
 import { haptics, readCached } from "../../../services";
-import { StaffOnly } from "../components/StaffOnly";
 
 function Verdict({ party }: { party: CheckIn }) {
   const { t } = useTranslation("floor");
@@ -22,7 +21,7 @@ function Verdict({ party }: { party: CheckIn }) {
   );
 }
 
-function PassScanner() {
+export function ScanPassPage() {
   const { t } = useTranslation("floor");
   const checkIn = useWrite(api.checkInByPass, {
     refreshes: [api.getFloor],
@@ -43,13 +42,5 @@ function PassScanner() {
       {party && <Verdict party={party} />}
       <Banner tone="danger" title={t("scan.refused")} message={failure} />
     </PageFrame>
-  );
-}
-
-export function ScanPassPage() {
-  return (
-    <StaffOnly>
-      <PassScanner />
-    </StaffOnly>
   );
 }

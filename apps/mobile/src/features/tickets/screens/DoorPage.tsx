@@ -1,17 +1,15 @@
 import { api, doorCode } from "@nightlife/contract";
-import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { Banner, Placard } from "../../../components/feedback";
+import { Banner } from "../../../components/feedback";
 import { QrScanner } from "../../../components/scanner/QrScanner";
 import { Button, FormField, PageFrame } from "../../../components/ui";
-import { useMe, useSchemaForm, useWrite } from "../../../hooks";
+import { useSchemaForm, useWrite } from "../../../hooks";
 import { haptics } from "../../../services";
 import { VerdictPanel } from "../components/VerdictPanel";
 
 export function DoorPage() {
   const { t } = useTranslation("tickets");
-  const isStaff = useMe().role !== "user";
   const form = useSchemaForm(doorCode, { code: "" });
   const admit = useWrite(api.admitTicket, {
     onSuccess: ({ outcome }) => (outcome === "admitted" ? haptics.success() : haptics.refusal()),
@@ -24,13 +22,6 @@ export function DoorPage() {
     // An unknown code is most likely mistyped, so it stays to be corrected.
     if (outcome !== "unknown") form.reset();
   });
-
-  if (!isStaff)
-    return (
-      <PageFrame>
-        <Placard icon={Lock} title={t("door.staffOnly")} />
-      </PageFrame>
-    );
 
   return (
     <PageFrame actions={<Button needsNetwork label={t("door.check")} busy={admit.isPending} onPress={checkTyped} />}>

@@ -1,17 +1,18 @@
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Placard } from "../../../components/feedback";
-import { PageFrame } from "../../../components/ui";
-import { useMe } from "../../../hooks";
+import { Placard } from "../components/feedback/Placard";
+import { PageFrame } from "../components/ui/PageFrame";
+import { useMe } from "../hooks";
+import { go } from "./go";
 
 /** A guest can be sent a link to any page. */
 export function StaffOnly({ children }: { children: ReactNode }) {
-  const { t } = useTranslation("floor");
+  const { t } = useTranslation("common");
   if (useMe().role !== "user") return children;
   return (
     <PageFrame>
-      <Placard icon={Lock} title={t("staffOnly")} />
+      <Placard icon={Lock} title={t("staffOnly")} action={{ label: t("back"), onPress: go.back }} />
     </PageFrame>
   );
 }
