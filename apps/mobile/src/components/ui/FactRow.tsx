@@ -1,8 +1,7 @@
 import { formatYuan } from "@nightlife/contract";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { ColorName } from "../../constants/tokens";
 import { Row } from "./Row";
-import { RowLabel } from "./RowLabel";
 import { Text } from "./Text";
 
 type FactRowProps = {
@@ -19,12 +18,21 @@ type FactRowProps = {
 
 export function FactRow({ label, detail, fen, value, strong, color, testID }: FactRowProps) {
   return (
-    <Row accessible align="flex-start" gap="md" testID={testID}>
-      <RowLabel label={label} detail={detail} color={strong ? "ink" : "inkSoft"} />
-      <Text tabular variant={strong ? "heading" : "body"} color={color} style={styles.value}>
-        {fen === undefined ? value : formatYuan(fen)}
-      </Text>
-    </Row>
+    <View accessible testID={testID}>
+      <Row align="flex-start" gap="md">
+        <Text grow color={strong ? "ink" : "inkSoft"}>
+          {label}
+        </Text>
+        <Text tabular variant={strong ? "heading" : "body"} color={color} style={styles.value}>
+          {fen === undefined ? value : formatYuan(fen)}
+        </Text>
+      </Row>
+      {!!detail && (
+        <Text variant="caption" color="inkSoft">
+          {detail}
+        </Text>
+      )}
+    </View>
   );
 }
 

@@ -7,7 +7,7 @@ export const discoveryWords = defineWords({
     noneForEvent: "Nobody has opened their table yet. Start an outing and be the first.",
     noneForPerson: "No public outings right now.",
     more: "Show more",
-    search: "Search outings, hosts and venues",
+    search: "Search outings or hosts",
     filters: { date: "Night", minSeats: "Seats", maxShareFen: "Cost" },
 
     atLeast: "{{seats}} or more seats",

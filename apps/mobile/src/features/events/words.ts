@@ -7,7 +7,7 @@ export const eventsWords = defineWords({
     freeEntry: "Free entry",
     status: { started: "On now", draft: "Draft", ended: "Ended", cancelled: "Cancelled" },
     list: {
-      search: "Search events, venues, performers",
+      search: "Search events or venues",
       anyNight: "Any night",
       tonight: "Tonight",
       tomorrow: "Tomorrow",

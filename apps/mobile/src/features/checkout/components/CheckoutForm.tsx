@@ -61,8 +61,11 @@ export function CheckoutForm({ purchase, quote, pricing, heldUntil }: CheckoutFo
         />
       )}
       <PricedLines priced={quote}>
-        <CouponPicker purchase={purchase} pricing={pricing} />
+        <CouponPicker purchase={purchase} pricing={pricing} faceFen={quote.faceFen} />
       </PricedLines>
+      {cutOffAt && (kind === "deposit" || kind === "share") && (
+        <CutOffNote kind={kind} cutOffAt={cutOffAt} timeZone={quote.event.venue.timeZone} />
+      )}
       {share && (
         <QueryFrame inline query={outing}>
           {(terms) => (
@@ -75,9 +78,6 @@ export function CheckoutForm({ purchase, quote, pricing, heldUntil }: CheckoutFo
             </Card>
           )}
         </QueryFrame>
-      )}
-      {cutOffAt && (kind === "deposit" || kind === "share") && (
-        <CutOffNote kind={kind} cutOffAt={cutOffAt} timeZone={quote.event.venue.timeZone} />
       )}
       {kind === "deposit" && <Banner message={t("depositNext")} />}
       {kind === "ticket" && <Banner message={t("ticketRule")} />}

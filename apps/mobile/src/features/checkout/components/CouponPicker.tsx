@@ -9,9 +9,9 @@ import { haptics } from "../../../services";
 import { useCouponTerms } from "../hooks/useCouponTerms";
 import type { Pricing } from "../hooks/usePricing";
 
-type CouponPickerProps = { purchase: Purchase; pricing: Pricing };
+type CouponPickerProps = { purchase: Purchase; pricing: Pricing; faceFen: number };
 
-export function CouponPicker({ purchase, pricing }: CouponPickerProps) {
+export function CouponPicker({ purchase, pricing, faceFen }: CouponPickerProps) {
   const { t } = useTranslation("checkout");
   const termsOf = useCouponTerms();
   const { couponId, reservedCouponId, couponError, chooseCoupon } = pricing;
@@ -62,7 +62,7 @@ export function CouponPicker({ purchase, pricing }: CouponPickerProps) {
                     onChange={() => trial.mutate({ body: { ...purchase, couponId: coupon.id } })}
                     trailing={
                       <Text bold tabular color="success">
-                        {formatYuan(-coupon.discountFen)}
+                        {formatYuan(-Math.min(coupon.discountFen, faceFen))}
                       </Text>
                     }
                   />

@@ -13,7 +13,7 @@ type EventRowProps = {
   event: EventSummary & { lowestPriceFen?: number | null };
   onPress?: () => unknown;
   trailing?: ReactNode;
-  /** An icon button on the last line, where it takes no room from the title. */
+  /** A small button on the last line, where it takes no room from the title. */
   corner?: ReactNode;
 };
 

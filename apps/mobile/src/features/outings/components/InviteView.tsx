@@ -61,7 +61,7 @@ export function InviteView({ outing, code }: InviteViewProps) {
           </Text>
         </Column>
       </Card>
-      <Row>
+      <Row align="stretch">
         <Button grow variant="outlined" icon={Copy} label={t("invite.copy")} onPress={copy} />
         {outing.viewer.role === "initiator" && (
           <Button

@@ -23,11 +23,11 @@ export function JoinTerms({ outing }: JoinTermsProps) {
           {t("terms.noTableYet")}
         </Text>
       )}
-      <Divider />
-      <SplitTerms outing={outing} />
       {booking && shareFen > 0 && (
         <CutOffNote kind="share" cutOffAt={booking.cutOffAt} timeZone={event.venue.timeZone} />
       )}
+      <Divider />
+      <SplitTerms outing={outing} />
     </Card>
   );
 }

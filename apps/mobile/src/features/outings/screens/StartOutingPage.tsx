@@ -37,7 +37,7 @@ export function StartOutingPage({ eventId: givenEventId }: PageProps<"StartOutin
       onEdit={(edit) => saveDraft((current) => ({ ...current, ...edit }))}
       above={
         <QueryFrame inline query={event}>
-          {(chosen) => <EventRow event={chosen} trailing={change} />}
+          {(chosen) => <EventRow event={chosen} corner={change} />}
         </QueryFrame>
       }
       below={<Banner icon={Lock} message={t("form.startsPrivate")} />}

@@ -20,6 +20,8 @@ import { go } from "../../../navigation";
 import { refresh } from "../../../services";
 import { LinkGroup } from "../components/LinkGroup";
 
+/** A longer name would break in the middle of a word at the size of a title. */
+const SHORT_NAME = 8;
 const STAFF_LINKS = [
   ["Floor", ConciergeBell],
   ["Door", ScanLine],
@@ -53,7 +55,7 @@ export function MePage() {
       <Row gap="lg">
         <Portrait person={me} size="large" />
         <Column gap="xs" grow>
-          <Text variant="title" numberOfLines={2}>
+          <Text variant={me.nickname.length > SHORT_NAME ? "heading" : "title"} numberOfLines={2}>
             {me.nickname}
           </Text>
           {me.city !== "" && <Text color="inkSoft">{me.city}</Text>}
