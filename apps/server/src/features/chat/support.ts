@@ -18,7 +18,7 @@ const selectSupportThreads = ({ db }: Scope) =>
     )
     .select(["threads.id", "threads.lastAt", "users.id as userId", "users.nickname", "users.phone"])
     .select(["messages.text as preview", IS_WAITING.as("waiting")])
-    .where("threads.kind", "=", "support");
+    .where("threads.kind", "=", sql.lit("support"));
 
 /** Those waiting for an answer come first, the longest wait on top; then the answered ones, latest first. */
 export async function listSupportThreads(scope: Scope, query: PageQuery) {

@@ -6,6 +6,7 @@ import { refuse } from "../../platform/refusal";
 import { getMap } from "../bookings/map";
 import { lockEditable } from "./editing/event";
 import { replaceTables } from "./editing/tables";
+import { migrations } from "./schema";
 import { serveConsole } from "./serve";
 import { decodeSheet } from "./sheets/cells";
 import { tableSheet } from "./sheets/kinds";
@@ -21,6 +22,7 @@ const SHEET_TYPES = [
 ];
 
 export const operationsConsole: Feature = {
+  migrations,
   endpoints: [
     write(api.replaceTables, async (work, { viewer, params, request: { body }, language }) => {
       const event = await lockEditable(work, viewer, params.id);

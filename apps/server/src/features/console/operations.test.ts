@@ -128,3 +128,15 @@ test("support sees a guest's photo, and their orders alone", async () => {
   const orders = await textOf(`money/orders?person=${host.id}`);
   expect([orders.includes(`people/${host.id}`), orders.includes(other.host.id)]).toEqual([true, false]);
 });
+
+test("people are found by part of their name or number, however it is typed", async () => {
+  const wanted = await world.signIn("+8617755512468");
+  await wanted.call(api.updateMe, { body: { nickname: "Élodie 小月" } });
+  const found = async (typed) =>
+    [...(await textOf(`people?q=${encodeURIComponent(typed)}`)).matchAll(/people\/([\w-]{36})/g)].map(([, id]) => id);
+
+  for (const typed of ["élo", " ＯＤＩＥ ", "月", "177 5551 2468", "＋86 177-5551-2468", "008617755512468", "55512468"])
+    expect(await found(typed), typed).toEqual([wanted.id]);
+  for (const typed of ["%", "Élodie 2468", "5551246800"]) expect(await found(typed), typed).toEqual([]);
+  expect(await found("")).toContain(wanted.id);
+});

@@ -1,11 +1,12 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { complain, DEFAULT_TIME_ZONE, digitsOf, formatYuan, newCoupon, role, typedYuan } from "@nightlife/contract";
-import { normalisePhone } from "@nightlife/contract/phone";
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { sql } from "kysely";
 import { z } from "zod";
+import type { Scope } from "../../../platform/scope";
 import { changeStanding, getUser } from "../../accounts/users";
+import { hasWords, type Searchable } from "../../catalogue/search";
 import { issueCoupon, listCoupons } from "../../coupons/coupons";
 import { Field, Form } from "../kit/Form";
 import { Badge, Card, List, When } from "../kit/parts";
@@ -15,9 +16,17 @@ import { Shell } from "../kit/Shell";
 import { termOptions } from "../kit/terms";
 import { FormProblems, ticked, wallTime } from "../kit/typed";
 
-function matching(typed: string) {
-  const phone = normalisePhone(typed) ?? (/\p{L}/u.test(typed) ? "" : digitsOf(typed));
-  return sql<boolean>`(strpos(lower(nickname), lower(${typed})) > 0 or (${phone} <> '' and strpos(phone, ${phone}) > 0))`;
+const searchIn = (column: "nickname" | "phone"): Searchable => ({
+  id: sql`users.id`,
+  text: sql.ref(column),
+  candidates: (keys) => sql`select id from users where search_keys(${sql.ref(column)}) @> ${keys}`,
+});
+
+async function matching(scope: Scope, typed: string) {
+  const byName = await hasWords(scope, searchIn("nickname"), typed);
+  // Leading zeros are a dialling prefix, unless they start the last few digits of a number.
+  const phone = /\p{L}/u.test(typed) ? "" : digitsOf(typed).replace(/^0+(?=\d{8})/, "");
+  return phone ? sql<boolean>`(${byName} or ${await hasWords(scope, searchIn("phone"), phone)})` : byName;
 }
 
 const people = page("/people", "admin", async (visit) => {
@@ -26,7 +35,7 @@ const people = page("/people", "admin", async (visit) => {
     .selectFrom("users")
     .selectAll()
     .where("deletedAt", "is", null)
-    .where(matching(query.q?.trim() ?? ""));
+    .where(await matching(scope, query.q?.trim() ?? ""));
   return (
     <Shell title={t("People", "用户")}>
       <form class="row" role="search">

@@ -24,7 +24,7 @@ const nights = moneyTab("", "staff", async (visit) => {
     .select(["venues.id", "venues.name", "events.night", sql<string>`string_agg(events.title, ' · ')`.as("titles")])
     .where("events.status", "!=", "draft")
     .where(inReach(visit, "events.venueId"))
-    .groupBy(["venues.id", "events.night"])
+    .groupBy(["events.night", "venues.id"])
     .orderBy("events.night", "desc")
     .orderBy("venues.id")
     .offset(offset)
