@@ -19,7 +19,7 @@ const selectSeats = prepared(({ db }, { seatIds }: { seatIds: string[] }) =>
     .select(["seats.id", "seats.eventId", "seats.tierId", "seats.label", "seats.sold", "heldBy", "heldUntil"])
     .select(["tier.name as tierName", "tier.priceFen", "tier.quota", "events.status", "events.endsAt"])
     // Positions count from 0 in each tier, so this says that it has more seats than its quota.
-    .select(sql<boolean>`exists (select from seats where tier_id = tier.id and position >= tier.quota)`.as("rationed"))
+    .select(sql<boolean>`(select max(position) from seats where tier_id = tier.id) >= tier.quota`.as("rationed"))
     .where("seats.id", "=", anyOf(seatIds))
     .orderBy("tier.position")
     .orderBy("seats.position"),
