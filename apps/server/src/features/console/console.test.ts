@@ -76,6 +76,27 @@ test("a refused form keeps what was typed, and one posted twice acts once", asyn
   expect((await guest.call(api.listMyCoupons)).items).toMatchObject([{ discountFen: 3050 }]);
 });
 
+test("a long list of tables draws the form that is opened or refused, and links to the rest", async () => {
+  const tables = Array.from({ length: 40 }, (_, n) => ({
+    label: `卡 & ${n}`,
+    capacity: 4,
+    minSpendFen: 0,
+    depositFen: 0,
+  }));
+  const event = await world.event({ tables });
+  const base = `/console/events/${event.id}/tables`;
+  const drawnIn = ({ text }) => event.tables.filter(({ id }) => text.includes(`${id}/save`)).map(({ label }) => label);
+
+  const list = await admin.send(base);
+  const links = [...list.text.matchAll(/href="([^"]+)#open"/g)].map(([, href]) => href);
+  expect([drawnIn(list), links.length]).toEqual([[], 40]);
+  expect(drawnIn(await admin.send(links[35]))).toEqual(["卡 & 35"]);
+
+  const refused = await admin.post(`${base}/${event.tables[7].id}/save`, { label: "卡 & 7", capacity: "many" });
+  expect(drawnIn(refused)).toEqual(["卡 & 7"]);
+  expect(refused.text).toContain('value="many"');
+});
+
 test("edits leave what is sold alone", async () => {
   const { event, read } = await party(world);
   const [general, balcony] = event.tiers;

@@ -3,7 +3,9 @@
 import { createContext, type ComponentChildren } from "preact";
 import { useContext } from "preact/hooks";
 import { newId } from "../../../platform/ids";
-import type { Refused, Visit } from "./route";
+import { samePage, type Refused, type Visit } from "./route";
+
+const FORMS_DRAWN_AT_ONCE = 30;
 
 export const VisitContext = createContext<Visit | null>(null);
 const FormContext = createContext<{ action: string; refused?: Refused }>({ action: "" });
@@ -20,6 +22,8 @@ type FormProps = {
   tone?: "filled" | "danger" | "plain";
   /** Folds the form away under this title until it is opened or refused. */
   fold?: ComponentChildren;
+  /** Its name in a list of folds. In a long list it is only a link until it is opened. */
+  listed?: { as: string; among: number };
   upload?: boolean;
   hidden?: Record<string, string>;
   /** Shown under the form, inside its fold. */
@@ -27,12 +31,19 @@ type FormProps = {
   children?: ComponentChildren;
 };
 
-export function Form({ action, submit, tone = "filled", fold, upload, hidden, after, children }: FormProps) {
+export function Form({ action, submit, tone = "filled", fold, listed, upload, hidden, after, children }: FormProps) {
   const visit = useVisit();
   const isOurs =
     visit.refused?.action === action &&
     Object.entries(hidden ?? {}).every(([name, value]) => visit.body[name] === value);
   const refused = isOurs ? visit.refused : undefined;
+  const isChosen = listed !== undefined && listed.as === visit.query.open;
+  if (listed && listed.among > FORMS_DRAWN_AT_ONCE && !isChosen && !isOurs)
+    return (
+      <a class="card folded" href={`${samePage(visit, { open: listed.as })}#open`}>
+        {fold}
+      </a>
+    );
   const form = (
     <form class="stack" method="post" action={action} enctype={upload ? "multipart/form-data" : undefined}>
       {Object.entries({ _csrf: visit.csrf, _key: newId(), ...hidden }).map(([name, value]) => (
@@ -48,7 +59,7 @@ export function Form({ action, submit, tone = "filled", fold, upload, hidden, af
   );
   if (!fold) return form;
   return (
-    <details class="card" open={isOurs}>
+    <details class="card" id={isChosen ? "open" : undefined} open={isOurs || isChosen}>
       <summary>{fold}</summary>
       <div class="stack">
         {form}

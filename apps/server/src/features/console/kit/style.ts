@@ -16,7 +16,8 @@ fieldset{margin:0;padding:0;border:0;min-width:0}.button:disabled{opacity:.5;cur
 .brief{display:-webkit-box;-webkit-box-orient:vertical;-webkit-line-clamp:2;overflow:hidden}
 .row{display:flex;flex-wrap:wrap;gap:8px;align-items:center}
 .halves{display:grid;grid-template-columns:repeat(auto-fit,minmax(min(380px,100%),1fr));gap:16px;align-items:start}
-summary{padding:11px 0;cursor:pointer;font-weight:600}summary .caption{font-weight:400}.halves summary .caption{display:block}details.card{padding:0 12px}details[open]{padding-bottom:12px}
+summary{padding:11px 0;cursor:pointer;font-weight:600}:is(summary,.folded) .caption{font-weight:400}.halves :is(summary,.folded) .caption{display:block}details.card{padding:0 12px}details[open]{padding-bottom:12px}
+.folded{display:list-item;list-style:inside disclosure-closed;padding:11px 12px;color:inherit;font-weight:600;text-decoration:none}#open{scroll-margin-top:64px}
 .scroll{overflow-x:auto}table{width:100%;border-collapse:collapse;overflow-wrap:normal}
 th{font-size:13px;color:var(--ink-soft);white-space:nowrap}th,td{padding:10px 12px;text-align:left;border-bottom:1px solid var(--line)}
 td{max-width:420px;overflow-wrap:break-word}.figure{text-align:right;font-variant-numeric:tabular-nums;white-space:nowrap}time{white-space:nowrap}

@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { placeLabel, text, wholeNumber, type Layout } from "@nightlife/contract";
+import { placeLabel, text, wholeNumber } from "@nightlife/contract";
 import { z } from "zod";
 import {
   editPlan,
@@ -17,50 +17,7 @@ import { Field, Form, useVisit } from "../kit/Form";
 import { change } from "../kit/route";
 import { termOf, termOptions } from "../kit/terms";
 import { venueTab } from "./frames";
-
-/** Shrinks a long label to its box. A Chinese character is about twice as wide as a Latin one. */
-function fitted(label: string, width: number, size: number) {
-  const ems = 0.65 * label.replace(/[^\x20-\u024f]/gu, "xx").length;
-  return { style: { fontSize: Math.min(size, width / ems) } };
-}
-
-export function PlanPicture({ plan }: { plan: Layout }) {
-  const { t } = useVisit();
-  return (
-    <svg
-      class="plan"
-      role="img"
-      aria-label={t("Floor plan", "平面图")}
-      viewBox={`0 0 ${plan.width} ${Math.max(plan.height, EMPTY_PLAN.height)}`}
-    >
-      {placesOf(plan).length + plan.seats.length === 0 && (
-        <text x="50%" y="50%" style={{ fontSize: 24 }}>
-          {t("Nothing is placed yet", "尚未放置任何内容")}
-        </text>
-      )}
-      {placesOf(plan).map(({ kind, label, ...box }) => (
-        <g key={label}>
-          <rect
-            {...box}
-            class={kind === "booth" || kind === "round" ? "place" : "area"}
-            rx={kind === "round" ? box.width / 2 : 8}
-          />
-          <text x={box.x + box.width / 2} y={box.y + box.height / 2} {...fitted(label, box.width, 16)}>
-            {label}
-          </text>
-        </g>
-      ))}
-      {plan.seats.map(({ label, x, y, size }) => (
-        <g key={label}>
-          <rect class="place" x={x} y={y} width={size} height={size} rx={6} />
-          <text x={x + size / 2} y={y + size / 2} {...fitted(label, size, 10)}>
-            {label}
-          </text>
-        </g>
-      ))}
-    </svg>
-  );
-}
+import { PlanPicture } from "./PlanPicture";
 
 function CornerFields({ x, y }: { x: number; y: number }) {
   const { t } = useVisit();
@@ -104,6 +61,8 @@ function RowFields({ row, count, x, y }: SeatRow) {
 const floorPlan = venueTab("/plan", ({ t }, { layoutJson }, base) => {
   const plan = layoutJson ?? EMPTY_PLAN;
   const next = { x: 40, y: layoutJson?.height ?? 40 };
+  const [places, rows] = [placesOf(plan), seatRowsOf(plan)];
+  const among = places.length + rows.length;
   const remove = (name: string, was: string) => (
     <Form action={`${base}/${name}`} hidden={{ was }} submit={t("Remove", "移除")} tone="danger" />
   );
@@ -135,24 +94,26 @@ const floorPlan = venueTab("/plan", ({ t }, { layoutJson }, base) => {
         >
           <RowFields row="" count={10} {...next} />
         </Form>
-        {placesOf(plan).map((place) => (
+        {places.map((place) => (
           <Form
             key={place.label}
             action={`${base}/place`}
             hidden={{ was: place.label }}
             fold={`${place.label} · ${termOf(place.kind, t)}`}
+            listed={{ as: `place ${place.label}`, among }}
             submit={t("Save", "保存")}
             after={remove("remove-place", place.label)}
           >
             <PlaceFields {...place} />
           </Form>
         ))}
-        {seatRowsOf(plan).map((row) => (
+        {rows.map((row) => (
           <Form
             key={row.row}
             action={`${base}/row`}
             hidden={{ was: row.row }}
             fold={t(`Row ${row.row} · ${row.count} seats`, `${row.row} 排 · ${row.count} 座`)}
+            listed={{ as: `row ${row.row}`, among }}
             submit={t("Save", "保存")}
             after={remove("remove-row", row.row)}
           >

@@ -11,8 +11,8 @@ import { change, type Visit } from "../kit/route";
 import { noFields, ticked } from "../kit/typed";
 import { importRoutes, SheetForm } from "../sheets/importing";
 import { tableSheet, typedTable } from "../sheets/kinds";
-import { PlanPicture } from "./floorPlan";
 import { editing, editorTab } from "./frames";
+import { PlanPicture } from "./PlanPicture";
 
 const columns = ({ t }: Visit): Column<TableFields>[] => [
   [t("Label", "桌号"), ({ label }) => label],
@@ -84,6 +84,7 @@ const tables = editorTab("/tables", async ({ t, scope, viewer }, event, base) =>
               action={`${base}/${id}/save`}
               hidden={{ label }}
               fold={fold}
+              listed={{ as: label, among: map.tables.length }}
               after={after}
               submit={t("Save", "保存")}
             >
