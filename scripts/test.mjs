@@ -34,8 +34,8 @@ const checks = {
   types: () => allPass("tsc -p apps/server", "tsc -p apps/mobile"),
   async server() {
     const { tsImport } = await import("tsx/esm/api");
-    const { postgresPrograms } = await tsImport("../apps/server/src/testing/postgres.ts", import.meta.url);
-    if (!postgresPrograms() || process.env.TEST_ON === "pglite") {
+    const { testsUsePostgres } = await tsImport("../apps/server/src/testing/postgres.ts", import.meta.url);
+    if (!testsUsePostgres()) {
       skipped.push("races, production and backup tests: they need PostgreSQL's server programs (initdb)");
     }
     return passes(`vitest run --maxWorkers ${workers}`);

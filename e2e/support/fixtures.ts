@@ -1,5 +1,6 @@
 import { api } from "@nightlife/contract";
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from "@playwright/test";
+import { startPostgres, testsUsePostgres } from "../../apps/server/src/testing/postgres";
 import { spawnDemo } from "../../apps/server/src/testing/spawnDemo";
 import { createWorld, type World } from "../../apps/server/src/testing/world";
 
@@ -17,11 +18,14 @@ export const test = base.extend<{ openApp: OpenApp }, { world: World; emptyDemo:
 
   world: [
     async ({ emptyDemo }, use) => {
-      const { url, stop } = await spawnDemo({ empty: emptyDemo });
+      const cluster = testsUsePostgres() ? await startPostgres() : undefined;
+      let demo;
       try {
-        await use(await createWorld(url));
+        demo = await spawnDemo({ empty: emptyDemo, databaseUrl: cluster?.url });
+        await use(await createWorld(demo.url));
       } finally {
-        await stop();
+        await demo?.stop();
+        await cluster?.stop();
       }
     },
     { scope: "worker", timeout: 180_000 },

@@ -21,6 +21,9 @@ export function postgresPrograms() {
   return folders.find((folder) => existsSync(join(folder, "initdb")));
 }
 
+/** Tests run on PostgreSQL where it is installed, and otherwise, or with TEST_ON=pglite, on PGlite. */
+export const testsUsePostgres = () => process.env.TEST_ON !== "pglite" && postgresPrograms() !== undefined;
+
 export async function freePort() {
   const probe = createServer().listen(0, "127.0.0.1");
   await once(probe, "listening");
