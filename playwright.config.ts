@@ -4,6 +4,7 @@ import { installedChromium } from "./scripts/chromium.mjs";
 
 export default defineConfig({
   testDir: "e2e",
+  globalSetup: "./e2e/support/globalSetup.ts",
   // A project for each file gives each a server of its own, so that none sees what another left in the lists.
   projects: readdirSync("e2e")
     .filter((file) => file.endsWith(".spec.ts"))

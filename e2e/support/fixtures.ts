@@ -1,6 +1,6 @@
 import { api } from "@nightlife/contract";
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from "@playwright/test";
-import { startPostgres, testsUsePostgres } from "../../apps/server/src/testing/postgres";
+import { createDatabase } from "../../apps/server/src/testing/postgres";
 import { spawnDemo } from "../../apps/server/src/testing/spawnDemo";
 import { createWorld, type World } from "../../apps/server/src/testing/world";
 
@@ -18,14 +18,13 @@ export const test = base.extend<{ openApp: OpenApp }, { world: World; emptyDemo:
 
   world: [
     async ({ emptyDemo }, use) => {
-      const cluster = testsUsePostgres() ? await startPostgres() : undefined;
-      let demo;
+      const clusterUrl = process.env.TEST_POSTGRES_URL;
+      const databaseUrl = clusterUrl && (await createDatabase(clusterUrl));
+      const { url, stop } = await spawnDemo({ empty: emptyDemo, databaseUrl });
       try {
-        demo = await spawnDemo({ empty: emptyDemo, databaseUrl: cluster?.url });
-        await use(await createWorld(demo.url));
+        await use(await createWorld(url));
       } finally {
-        await demo?.stop();
-        await cluster?.stop();
+        await stop();
       }
     },
     { scope: "worker", timeout: 180_000 },
